@@ -1,0 +1,4 @@
+export * from './limits';
+export * from './lists';
+export * from './roles';
+export * from './stored';

@@ -1,0 +1,2 @@
+export * from './check';
+export * as field from './fields';

@@ -1,0 +1,29 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT } from './run.js';
+
+/**
+ * The server, its worker and `domain` in one folder. Only the root package's dependencies stay outside,
+ * since an installed copy has no workspaces.
+ * @returns {import('esbuild').BuildOptions}
+ */
+export function serverBundleOptions() {
+  const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+  return {
+    absWorkingDir: ROOT,
+    entryPoints: { cli: 'server/src/cli/main.ts', worker: 'server/src/cli/worker.ts' },
+    outdir: 'dist',
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies),
+    logLevel: 'warning',
+  };
+}
+
+/** @returns {Promise<void>} */
+export async function buildServer() {
+  const { build } = await import('esbuild');
+  await build(serverBundleOptions());
+}
