@@ -1,3 +1,7 @@
 export * from './access';
+export * from './checklist';
+export * from './listing';
 export * from './questions';
+export * from './schemas';
+export * from './standard';
 export * from './types';
