@@ -1,0 +1,3 @@
+import type { audits as english } from '../en/audits';
+
+export const audits: typeof english = {};

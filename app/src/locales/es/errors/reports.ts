@@ -1,0 +1,3 @@
+import type { ErrorCodeOf } from '@hqms/domain/errors';
+
+export const reports: Record<ErrorCodeOf<'reports'>, string> = {};

@@ -1,0 +1,38 @@
+import type { en } from '../en';
+import { actions } from './actions';
+import { audits } from './audits';
+import { common } from './common';
+import { complaints } from './complaints';
+import { dashboard } from './dashboard';
+import { documents } from './documents';
+import { errors } from './errors';
+import { history } from './history';
+import { insights } from './insights';
+import { maintenance } from './maintenance';
+import { people } from './people';
+import { planning } from './planning';
+import { reports } from './reports';
+import { round } from './round';
+import { standards } from './standards';
+import { sync } from './sync';
+import { training } from './training';
+
+export const es: typeof en = {
+  errors,
+  common,
+  people,
+  sync,
+  standards,
+  planning,
+  audits,
+  round,
+  actions,
+  dashboard,
+  insights,
+  history,
+  documents,
+  training,
+  complaints,
+  maintenance,
+  reports,
+};

@@ -1,0 +1,3 @@
+export * from './format';
+export * from './hooks';
+export * from './i18n';
