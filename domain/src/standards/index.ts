@@ -1,5 +1,6 @@
 export * from './access';
 export * from './checklist';
+export * from './import';
 export * from './listing';
 export * from './questions';
 export * from './schemas';
