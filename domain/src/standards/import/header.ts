@@ -1,5 +1,5 @@
 import { IMPORT_FIELDS, type Columns, type ImportField } from './types';
-import { HEADER_NAMES, HEADER_WORDS, isBareNumber, labelOf, looksLikeRef } from './vocabulary';
+import { HEADER_NAMES, HEADER_WORDS, isAnswer, isBareNumber, labelOf, looksLikeRef } from './vocabulary';
 
 export interface Header {
   /** Counted from 0. */
@@ -17,40 +17,39 @@ const MOST_WORDS_IN_NAME = 4;
 
 export const hasText = (cells: readonly string[]): boolean => cells.some(Boolean);
 
-function namedColumns(cells: readonly string[]): Partial<Record<ImportField, number>> {
-  const unclaimed = cells.map(labelOf);
-  const found: Partial<Record<ImportField, number>> = {};
-  const claim = (field: ImportField, column: number): void => {
-    if (column < 0 || found[field] !== undefined) return;
-    found[field] = column;
-    unclaimed[column] = '';
-  };
-  const claimByName = (field: ImportField): void =>
-    HEADER_NAMES[field].forEach((name) => claim(field, unclaimed.indexOf(name)));
-  const claimByWord = (field: ImportField): void =>
-    claim(
-      field,
-      unclaimed.findIndex((label) => {
-        const words = label.split(' ');
-        const isKnown = IMPORT_FIELDS.some((other) => HEADER_NAMES[other].includes(label));
-        return (
-          !isKnown &&
-          words.length <= MOST_WORDS_IN_NAME &&
-          words.some((word) => HEADER_WORDS[field].includes(word))
-        );
-      }),
-    );
+const KNOWN_NAMES = new Set(Object.values(HEADER_NAMES).flat());
 
-  const names = unclaimed.filter((label) =>
-    IMPORT_FIELDS.some((field) => HEADER_NAMES[field].includes(label)),
-  );
-  if (names.length === 0) return {};
-  // "Clause, Audit question": the longer name holds the question, although "Clause" alone would.
-  const isUnsure = (label: string): boolean =>
-    HEADER_NAMES.ref.includes(label) || !HEADER_NAMES.question.includes(label);
-  if (names.every(isUnsure) && !cells.some(looksLikeRef)) claimByWord('question');
-  IMPORT_FIELDS.forEach(claimByName);
-  IMPORT_FIELDS.forEach(claimByWord);
+/** How surely `label` names `field`, the surest lowest. Infinity when it does not. */
+function rankOf(label: string, field: ImportField, mayBeLoose: boolean): number {
+  const names = HEADER_NAMES[field];
+  if (KNOWN_NAMES.has(label)) return names.includes(label) ? names.indexOf(label) : Infinity;
+  const words = label.split(' ');
+  const isLooseName =
+    mayBeLoose &&
+    words.length <= MOST_WORDS_IN_NAME &&
+    words.some((word) => HEADER_WORDS[field].includes(word));
+  if (!isLooseName) return Infinity;
+  // "Audit question" is surer than "Item" or "Clause", which may as well be the ref.
+  return field === 'question' ? names.indexOf('item') - 0.5 : names.length;
+}
+
+function namedColumns(cells: readonly string[]): Partial<Record<ImportField, number>> {
+  const mayBeLoose = !cells.some(looksLikeRef);
+  const labels = new Map<number, string>();
+  cells.forEach((cell, column) => {
+    const label = labelOf(cell);
+    // Beside "Yes", "No" is an answer and not a number.
+    if (label && !(label === 'no' && isAnswer(cells[column - 1] ?? ''))) labels.set(column, label);
+  });
+  const found: Partial<Record<ImportField, number>> = {};
+  for (const field of IMPORT_FIELDS) {
+    let best = Infinity;
+    for (const [column, label] of labels) {
+      const rank = rankOf(label, field, mayBeLoose);
+      if (rank < best) [best, found[field]] = [rank, column];
+    }
+    labels.delete(found[field] ?? -1);
+  }
   return found;
 }
 
@@ -64,9 +63,10 @@ export function findHeader(rows: readonly string[][]): Header | null {
     const { question, ...others } = namedColumns(cells);
     if (question === undefined) continue;
     const strength = 1 + Object.keys(others).length;
-    const isCredible = strength > 1 || (seen <= LEADING_ROWS_FOR_ONE_NAME && !cells.some(looksLikeRef));
-    if (isCredible && strength > (best?.strength ?? 0))
+    const standsAlone = seen <= LEADING_ROWS_FOR_ONE_NAME && KNOWN_NAMES.has(labelOf(cells[question] ?? ''));
+    if ((strength > 1 || standsAlone) && strength > (best?.strength ?? 0)) {
       best = { index, columns: { question, ...others }, strength };
+    }
   }
   return best;
 }

@@ -13,6 +13,9 @@ export interface SheetSurvey {
   numberFormats: Map<string, string>;
   /** Addresses of formulas that failed or were never calculated. */
   failed: Set<string>;
+  /** How far the cells with something in them reach. */
+  height: number;
+  width: number;
   /** The size of the grid that reading the sheet builds. */
   cells: number;
 }
@@ -75,32 +78,40 @@ function formatsOf(styles: string | undefined): (string | undefined)[] {
 }
 
 function surveySheet(xml: string, formats: (string | undefined)[]): SheetSurvey {
-  const survey: SheetSurvey = { merges: [], numberFormats: new Map(), failed: new Set(), cells: 0 };
+  const survey = {
+    merges: [] as Merge[],
+    numberFormats: new Map<string, string>(),
+    failed: new Set<string>(),
+  };
   let [rows, height, width] = [0, 0, 0];
   let tag = '';
   let cell: Attributes = {};
 
-  const onTag = (name: string, attributes: () => Attributes): void => {
-    tag = name;
-    if (name === 'row') rows = Math.max(rows + 1, Number(attributes().r) || 0);
-    else if (name === 'c') cell = attributes();
-    else if (name === 'f' && cell.t !== 'str') survey.failed.add(cell.r ?? '');
-    else if (name === 'mergeCell') survey.merges.push(mergeOf(attributes().ref));
-  };
-  const onText = (): void => {
-    if ((tag !== 'v' && tag !== 't') || cell.r === undefined) return;
-    const { row, column } = positionOf(cell.r);
+  const noteFilled = (hasFailed: boolean): void => {
+    const { r: address = '' } = cell;
+    const { row, column } = positionOf(address);
     height = Math.max(height, rows, row + 1);
     width = Math.max(width, column + 1);
     requireRowsWithinLimit(height);
     requireCellsWithinLimit(height * width);
-    if (cell.t === 'e') survey.failed.add(cell.r);
-    else survey.failed.delete(cell.r);
+    if (hasFailed) survey.failed.add(address);
+    else survey.failed.delete(address);
+  };
+  const onTag = (name: string, attributes: () => Attributes): void => {
+    tag = name;
+    if (name === 'row') rows = Math.max(rows + 1, Number(attributes().r) || 0);
+    else if (name === 'c') cell = attributes();
+    else if (name === 'f' && cell.t !== 'str') noteFilled(true);
+    else if (name === 'mergeCell') survey.merges.push(mergeOf(attributes().ref));
+  };
+  const onText = (): void => {
+    if ((tag !== 'v' && tag !== 't') || cell.r === undefined) return;
+    noteFilled(cell.t === 'e');
     const format = formats[Number(cell.s)];
     if (format) survey.numberFormats.set(cell.r, format);
   };
   scan(xml, onTag, onText);
-  return { ...survey, cells: Math.max(rows, height * width) };
+  return { ...survey, height, width, cells: Math.max(rows, height * width) };
 }
 
 /** Each worksheet by name. Chart sheets and the like are left out. */

@@ -14,14 +14,15 @@ function shownNumber(value: number, format = ''): string {
   return digits.padStart(whole.length + (decimals ? decimals.length + 1 : 0), '0') + percent;
 }
 
-function shownRows(data: unknown[][], { numberFormats, failed }: SheetSurvey): string[][] {
-  const letters = (data[0] ?? []).map((_, column) => columnLetters(column));
-  return data.map((cells, row) =>
-    cells.map((value, column) => {
+function shownRows(data: unknown[][], { numberFormats, failed, height, width }: SheetSurvey): string[][] {
+  const letters = Array.from({ length: width }, (_, column) => columnLetters(column));
+  return Array.from({ length: height }, (_, row) =>
+    letters.map((letter, column) => {
+      const value = data[row]?.[column];
       if (typeof value === 'string') return value;
       if (typeof value === 'boolean') return String(value).toUpperCase();
       if (value instanceof Date) return value.toISOString().slice(0, 10);
-      const address = `${letters[column]}${row + 1}`;
+      const address = `${letter}${row + 1}`;
       if (typeof value === 'number') return shownNumber(value, numberFormats.get(address));
       return failed.has(address) ? '#VALUE!' : '';
     }),
