@@ -11,6 +11,8 @@ export interface Header {
 
 /** How many rows with text are searched for the header, and sampled when there is none. */
 export const LEADING_ROWS = 100;
+/** How many columns are searched and sampled likewise. */
+export const LEADING_COLUMNS = 100;
 /** A lone "Item" or "Description" further down than this is more likely a cell than a header. */
 const LEADING_ROWS_FOR_ONE_NAME = 10;
 const MOST_WORDS_IN_NAME = 4;
@@ -60,7 +62,7 @@ export function findHeader(rows: readonly string[][]): Header | null {
   for (const [index, cells] of rows.entries()) {
     if (!hasText(cells)) continue;
     if (++seen > LEADING_ROWS) break;
-    const { question, ...others } = namedColumns(cells);
+    const { question, ...others } = namedColumns(cells.slice(0, LEADING_COLUMNS));
     if (question === undefined) continue;
     const strength = 1 + Object.keys(others).length;
     const standsAlone = seen <= LEADING_ROWS_FOR_ONE_NAME && KNOWN_NAMES.has(labelOf(cells[question] ?? ''));
@@ -74,7 +76,7 @@ export function findHeader(rows: readonly string[][]): Header | null {
 /** For a table without a header: the column with most text holds the questions, and one of numbers the refs. */
 export function suggestColumns(rows: readonly string[][]): Columns {
   const sample = rows.filter(hasText).slice(0, LEADING_ROWS);
-  const width = Math.max(...sample.map((cells) => cells.length));
+  const width = Math.min(LEADING_COLUMNS, Math.max(...sample.map((cells) => cells.length)));
   const columns = Array.from({ length: width }, (_, index) => sample.flatMap((cells) => cells[index] || []));
   const amounts = columns.map(
     (cells) => [...new Set(cells)].filter((cell) => !isBareNumber(cell)).join('').length,

@@ -2,7 +2,7 @@ import { Refusal, refuseField } from '../../errors';
 import { fold, LIMITS } from '../../records';
 import { field } from '../../validation';
 import { columnLetters, excerpt } from './cells';
-import { findHeader, hasText, LEADING_ROWS, suggestColumns, type Header } from './header';
+import { findHeader, hasText, LEADING_COLUMNS, LEADING_ROWS, suggestColumns, type Header } from './header';
 import { readTable } from './table';
 import {
   IMPORT_FIELDS,
@@ -20,7 +20,6 @@ interface Candidate {
   header: Header | null;
 }
 
-const MOST_SAMPLES = 100;
 const MEGABYTE = 1_048_576;
 /** The ids and field names that go with each item when it is saved. */
 const BYTES_PER_SAVED_ITEM = 150;
@@ -76,13 +75,11 @@ function sampleColumns({ sheet, header }: Candidate): ColumnSample[] {
     .slice(0, LEADING_ROWS);
   const fullestFirst = body.sort((a, b) => b.filter(Boolean).length - a.filter(Boolean).length);
   const width = Math.max(titles.length, ...body.map((cells) => cells.length));
-  return Array.from({ length: width }, (_, index) => ({
+  return Array.from({ length: Math.min(width, LEADING_COLUMNS) }, (_, index) => ({
     index,
     title: excerpt([titles[index] ?? '']) || null,
     example: excerpt([fullestFirst.find((cells) => cells[index])?.[index] ?? '']) || null,
-  }))
-    .filter(({ title, example }) => title ?? example)
-    .slice(0, MOST_SAMPLES);
+  })).filter(({ title, example }) => title ?? example);
 }
 
 function requireSavable(
