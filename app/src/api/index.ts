@@ -1,0 +1,4 @@
+export * from './client';
+export * from './exchange';
+export * from './failure';
+export * from './transport';

@@ -1,0 +1,5 @@
+export * from './entry';
+export * from './linkSlice';
+export * from './queueSlice';
+export * from './sessionSlice';
+export * from './store';

@@ -1,0 +1,24 @@
+import type { Instant } from '@hqms/domain/calendar';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** How things stand between the device, its disk and the server. */
+export interface LinkState {
+  /** Whether our server answered the last request. */
+  online: boolean;
+  lastSyncAt: Instant | null;
+  storageFull: boolean;
+  /** Stored changes in a format that this version of the app cannot read. They are left as they are. */
+  unreadable: number;
+}
+
+export const initialLink: LinkState = { online: true, lastSyncAt: null, storageFull: false, unreadable: 0 };
+
+export const linkSlice = createSlice({
+  name: 'link',
+  initialState: initialLink,
+  reducers: {
+    changed(link, { payload }: PayloadAction<Partial<LinkState>>) {
+      Object.assign(link, payload);
+    },
+  },
+});

@@ -1,0 +1,3 @@
+export * from './hooks';
+export { actionResource, type HeldAction } from './resource';
+export type { ActionWrites } from './writes';

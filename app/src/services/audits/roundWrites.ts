@@ -1,0 +1,126 @@
+import { requireWithdrawable } from '@hqms/domain/actions';
+import { addFinding, editItem, mayRunAudits } from '@hqms/domain/audits';
+import type { AuditItem, ItemEdit, NewFinding, Result } from '@hqms/domain/audits';
+import { requireAllowed } from '@hqms/domain/errors';
+import type { Id } from '@hqms/domain/records';
+import type { Workspace } from '../../sync';
+import { actionResource } from '../actions/resource';
+import { writesOf, type Batch, type Label } from '../core/writes';
+import { auditName, itemName, shortened } from './labels';
+import { actionsOf, auditResource, itemResource, withProgress } from './resource';
+
+export interface RoundWrites {
+  /** Leaving non-compliant is refused while the item has actions, unless `withdrawActions` is set. */
+  answer: (item: AuditItem, result: Result, options?: { withdrawActions?: boolean }) => Promise<AuditItem>;
+  grade: (item: AuditItem, grade: AuditItem['grade']) => Promise<AuditItem>;
+  /** `opened` is the item as it was when typing began. */
+  note: (opened: AuditItem, note: string) => Promise<AuditItem>;
+  /** Keeps a note that is being typed, durably, without queueing it. */
+  draftNote: (item: AuditItem, note: string) => Promise<void>;
+  /** Queues the item's drafted note, if it has one. */
+  saveNote: (itemId: Id) => Promise<void>;
+  addFinding: (input: NewFinding) => Promise<AuditItem>;
+}
+
+export interface NoteDraft {
+  opened: AuditItem;
+  note: string;
+}
+
+export const noteKey = (itemId: Id): string => `note/${itemId}`;
+
+export function roundWritesOf(workspace: Workspace): RoundWrites {
+  const { together } = writesOf(workspace);
+  const { drafts } = workspace;
+
+  function edit(
+    batch: Batch,
+    opened: AuditItem,
+    values: Omit<ItemEdit, 'version'>,
+    key: Label['key'],
+    withdrawn: Id[] = [],
+  ): AuditItem {
+    const audit = batch.current(auditResource, opened.auditId);
+    const remaining = actionsOf(workspace, opened.id).filter(({ id }) => !withdrawn.includes(id));
+    return batch.edit(itemResource, opened, {
+      label: { key, params: { item: itemName(opened), audit: auditName(workspace, audit) } },
+      values,
+      extra: { seenQuestion: opened.question },
+      after: withdrawn,
+      rule: (item, changes, { actor }) => {
+        requireAllowed(mayRunAudits(actor));
+        return editItem(item, changes, audit, remaining);
+      },
+    });
+  }
+
+  /** A tap is about the item as it now is, although the row that took it may be one tap behind. */
+  function tapped(batch: Batch, seen: AuditItem): AuditItem {
+    return { ...batch.current(itemResource, seen.id), version: seen.version, question: seen.question };
+  }
+
+  const note: RoundWrites['note'] = (opened, text) =>
+    together((batch) => edit(batch, opened, { note: text }, 'sync.changes.itemNoted'));
+
+  return {
+    note,
+
+    answer: (item, result, { withdrawActions = false } = {}) =>
+      together((batch) => {
+        const doomed = withdrawActions && result !== 'nonCompliant' ? actionsOf(workspace, item.id) : [];
+        for (const action of doomed) {
+          const label: Label = {
+            key: 'sync.changes.actionWithdrawn',
+            params: { action: shortened(action.description) },
+          };
+          batch.remove(actionResource, action, { label, rule: requireWithdrawable });
+        }
+        return edit(
+          batch,
+          tapped(batch, item),
+          { result },
+          'sync.changes.itemAnswered',
+          doomed.map(({ id }) => id),
+        );
+      }),
+
+    grade: (item, grade) =>
+      together((batch) => edit(batch, tapped(batch, item), { grade }, 'sync.changes.itemGraded')),
+
+    draftNote: (item, text) => {
+      const opened = drafts.get<NoteDraft>(noteKey(item.id))?.opened ?? item;
+      return drafts.set(noteKey(item.id), { opened, note: text } satisfies NoteDraft);
+    },
+
+    async saveNote(itemId) {
+      const draft = drafts.get<NoteDraft>(noteKey(itemId));
+      if (!draft) return;
+      const saved = await together((batch) => {
+        // Blur and leaving the screen may both ask for the same text.
+        if (batch.current(itemResource, itemId).note === draft.note) return draft.opened;
+        return edit(batch, draft.opened, { note: draft.note }, 'sync.changes.itemNoted');
+      });
+      const latest = drafts.get<NoteDraft>(noteKey(itemId));
+      const opened = { ...saved, version: draft.opened.version, note: draft.note };
+      await drafts.set(noteKey(itemId), latest && latest.note !== draft.note ? { ...latest, opened } : null);
+    },
+
+    addFinding: (input) =>
+      together((batch) => {
+        const audit = withProgress(workspace, batch.current(auditResource, input.auditId));
+        return batch.create(itemResource, {
+          label: {
+            key: 'sync.changes.findingAdded',
+            params: { item: shortened(input.question), audit: auditName(workspace, audit) },
+          },
+          body: input,
+          after:
+            workspace.records.said(auditResource.entity, audit.id)?.status === 'inProgress' ? [] : [audit.id],
+          rule: (occasion) => {
+            requireAllowed(mayRunAudits(occasion.actor));
+            return addFinding(input, audit, occasion);
+          },
+        });
+      }),
+  };
+}

@@ -1,0 +1,15 @@
+export { Failure, isRefusal, isUnreachable } from '../../api';
+export type { FilePart } from '../../device/contracts';
+export type { QueueEntry, SessionPhase } from '../../redux';
+export type { Workspace } from '../../sync';
+export { useData, useDerived, useService, useWorkspace } from './context';
+export * from './directory';
+export * from './errors';
+export * from './hooks';
+export { prefetchAll } from './lists';
+export * from './online';
+export * from './pending';
+export * from './reads';
+export * from './resource';
+export * from './session';
+export * from './writes';

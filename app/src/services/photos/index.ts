@@ -1,0 +1,2 @@
+export * from './hooks';
+export type { PhotoOwner, PhotoWrites } from './writes';

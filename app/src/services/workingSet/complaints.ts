@@ -1,0 +1,3 @@
+import type { Prefetch } from './prefetch';
+
+export const complaintsSet: Prefetch[] = [];

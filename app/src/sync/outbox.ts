@@ -1,0 +1,135 @@
+import type { Id } from '@hqms/domain/records';
+import { entriesOf, entryAt, linkSlice, queueSlice, type AppStore, type QueueEntry } from '../redux';
+import type { Journal } from './journal';
+import { QUEUE_FORMAT } from './layout';
+import type { Records } from './records';
+import { Schedule } from './schedule';
+import { queueTopic, STOPPAGES, type Topics } from './topics';
+
+interface StoredEntry {
+  format: number;
+  entry: QueueEntry;
+}
+
+const readEntry = ({ format, entry }: StoredEntry): QueueEntry[] => (format === QUEUE_FORMAT ? [entry] : []);
+
+/** The queue: on disk, in the store, and laid over the records. Every change reaches the disk first. */
+export class Outbox {
+  private schedule = new Schedule([]);
+  private lastSeq = 0;
+  private readonly seqsAbout = new Map<Id, Set<number>>();
+
+  constructor(
+    private readonly store: AppStore,
+    private readonly journal: Journal,
+    private readonly prefix: string,
+    private readonly records: Records,
+    private readonly topics: Topics,
+  ) {}
+
+  async load(): Promise<void> {
+    const rows = await this.journal.load<StoredEntry>(this.prefix);
+    const entries = rows.flatMap(([, row]) => readEntry(row)).sort((a, b) => a.seq - b.seq);
+    this.lastSeq = rows.reduce((last, [seq]) => Math.max(last, Number(seq)), 0);
+    this.store.dispatch(queueSlice.actions.loaded(entries));
+    this.store.dispatch(linkSlice.actions.changed({ unreadable: rows.length - entries.length }));
+    for (const entry of entries) this.show(entry);
+    this.schedule = new Schedule(entries);
+  }
+
+  get entries(): QueueEntry[] {
+    return entriesOf(this.store.getState().queue);
+  }
+
+  /** The entry to send now, or the conflict that stops the queue. */
+  get next(): QueueEntry | undefined {
+    const seq = this.schedule.next;
+    return seq === undefined ? undefined : this.at(seq);
+  }
+
+  get stopped(): readonly QueueEntry[] {
+    return this.schedule.stopped;
+  }
+
+  at(seq: number): QueueEntry | undefined {
+    return entryAt(this.store.getState().queue, seq);
+  }
+
+  isHeld(entry: QueueEntry): boolean {
+    return this.schedule.isHeld(entry.seq);
+  }
+
+  countAbout(id: Id): number {
+    return this.seqsAbout.get(id)?.size ?? 0;
+  }
+
+  /** The entries for a record and its parts, in order. */
+  about(id: Id): QueueEntry[] {
+    return [...(this.seqsAbout.get(id) ?? [])].sort((a, b) => a - b).flatMap((seq) => this.at(seq) ?? []);
+  }
+
+  /** The parked entries for exactly this record. */
+  parkedOn(id: Id): QueueEntry[] {
+    return this.stopped.filter((entry) => entry.state === 'parked' && entry.target.id === id);
+  }
+
+  nextSeq(): number {
+    return ++this.lastSeq;
+  }
+
+  async append(entries: readonly QueueEntry[]): Promise<void> {
+    await this.journal.commit(entries.map((entry) => this.rowOf(entry)));
+    for (const entry of entries) {
+      this.show(entry);
+      this.schedule.append(entry);
+      this.store.dispatch(queueSlice.actions.saved(entry));
+    }
+  }
+
+  /** Saves and removes entries anywhere in the queue, all or none. */
+  async revise(saved: readonly QueueEntry[], removed: readonly QueueEntry[] = []): Promise<void> {
+    await this.journal.commit([
+      ...saved.map((entry) => this.rowOf(entry)),
+      ...removed.map(({ seq }) => [this.prefix + seq, null] as const),
+    ]);
+    for (const { seq } of [...saved, ...removed]) this.hide(seq);
+    for (const { seq } of removed) this.store.dispatch(queueSlice.actions.removed(seq));
+    for (const entry of saved) {
+      this.show(entry);
+      this.store.dispatch(queueSlice.actions.saved(entry));
+    }
+    this.schedule = new Schedule(this.entries);
+    this.topics.touch(STOPPAGES);
+  }
+
+  /** Its row goes with the journal's next flush, together with the reply. Until then a restart only resends it. */
+  acknowledge({ seq }: QueueEntry): void {
+    this.journal.stage(this.prefix + seq, null);
+    this.hide(seq);
+    this.schedule.sent(seq);
+    this.store.dispatch(queueSlice.actions.removed(seq));
+  }
+
+  private rowOf(entry: QueueEntry): [string, StoredEntry] {
+    return [this.prefix + entry.seq, { format: QUEUE_FORMAT, entry }];
+  }
+
+  private show(entry: QueueEntry): void {
+    this.records.lay(entry);
+    for (const id of [entry.target.id, ...entry.parents]) {
+      this.seqsAbout.set(id, (this.seqsAbout.get(id) ?? new Set<number>()).add(entry.seq));
+      this.topics.touch(queueTopic(id));
+    }
+  }
+
+  private hide(seq: number): void {
+    const entry = this.at(seq);
+    if (!entry) return;
+    this.records.lift(entry);
+    for (const id of [entry.target.id, ...entry.parents]) {
+      this.seqsAbout.get(id)?.delete(seq);
+      if (this.countAbout(id) === 0) this.seqsAbout.delete(id);
+      this.topics.touch(queueTopic(id));
+    }
+  }
+}
