@@ -1,4 +1,5 @@
 import type { Instant } from '@hqms/domain/calendar';
+import type { Id } from '@hqms/domain/records';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** How things stand between the device, its disk and the server. */
@@ -9,9 +10,17 @@ export interface LinkState {
   storageFull: boolean;
   /** Stored changes in a format that this version of the app cannot read. They are left as they are. */
   unreadable: number;
+  /** The entry whose conflict the user chose to decide later. */
+  postponed: Id | null;
 }
 
-export const initialLink: LinkState = { online: true, lastSyncAt: null, storageFull: false, unreadable: 0 };
+export const initialLink: LinkState = {
+  online: true,
+  lastSyncAt: null,
+  storageFull: false,
+  unreadable: 0,
+  postponed: null,
+};
 
 export const linkSlice = createSlice({
   name: 'link',

@@ -1,7 +1,8 @@
 import type { Id } from '@hqms/domain/records';
 import { useMemo } from 'react';
-import { entriesOf, type LinkState, type QueueEntry } from '../../redux';
-import { queueTopic, STOPPAGES } from '../../sync';
+import { useTranslation } from 'react-i18next';
+import { entriesOf, linkSlice, type LinkState, type QueueEntry } from '../../redux';
+import { queueTopic, STOPPAGES, withDependants, type Workspace } from '../../sync';
 import { useAppState, useDerived, useWorkspace } from './context';
 
 export interface SyncStatus extends LinkState {
@@ -10,11 +11,14 @@ export interface SyncStatus extends LinkState {
   parked: number;
 }
 
-export function useSyncStatus(): SyncStatus {
+/** The status without its pending count, which moves with every tap. */
+export function useLink(): Omit<SyncStatus, 'pending'> {
   const link = useAppState((state) => state.link);
-  const pending = useAppState(({ queue }) => queue.count);
-  const parked = useAppState(({ queue }) => queue.parked);
-  return { ...link, pending, parked };
+  return { ...link, parked: useAppState(({ queue }) => queue.parked) };
+}
+
+export function useSyncStatus(): SyncStatus {
+  return { ...useLink(), pending: useAppState(({ queue }) => queue.count) };
 }
 
 export function usePendingChanges(): QueueEntry[] {
@@ -22,9 +26,34 @@ export function usePendingChanges(): QueueEntry[] {
   return useMemo(() => entriesOf(queue), [queue]);
 }
 
-/** The entry at which the queue waits for the user's choice. */
-export function useConflict(): QueueEntry | undefined {
-  return useDerived([STOPPAGES], ({ outbox }) => outbox.stopped.find((entry) => entry.state === 'conflict'));
+export interface Conflict {
+  /** The entry at which the queue waits for the user's choice. */
+  entry: QueueEntry | undefined;
+  isPostponed: boolean;
+  setPostponed: (postponed: boolean) => void;
+}
+
+export function useConflict(): Conflict {
+  const { store } = useWorkspace();
+  const entry = useDerived([STOPPAGES], ({ outbox }) =>
+    outbox.stopped.find((one) => one.state === 'conflict'),
+  );
+  return {
+    entry,
+    isPostponed: useAppState(({ link }) => link.postponed === entry?.id),
+    setPostponed: (postponed) =>
+      void store.dispatch(linkSlice.actions.changed({ postponed: postponed && entry ? entry.id : null })),
+  };
+}
+
+/** How many later changes would go with this one if it were discarded. */
+export const dependantsOf = ({ outbox }: Workspace, entry: QueueEntry): number =>
+  withDependants(entry, outbox.entries).length - 1;
+
+/** A stored label in the user's language. */
+export function useLabelText(): (entry: QueueEntry) => string {
+  const { t } = useTranslation();
+  return ({ label }) => t(label.key, { replace: label.params, defaultValue: t('sync.changes.unknown') });
 }
 
 export interface RecordSync {
@@ -42,6 +71,15 @@ export function useRecordSync(id: Id | undefined): RecordSync {
         state === 'parked' && id !== undefined && [target.id, ...parents].includes(id),
     ),
   }));
+}
+
+/** A record's mark. Online, a change is gone in a moment, and marking it would only make its row flicker. */
+export function useRecordMark(id: Id | undefined): 'parked' | 'waiting' | null {
+  const { waiting, parked } = useRecordSync(id);
+  const isStalled = useAppState(({ link, queue }) => waiting && (!link.online || queue.parked > 0));
+  const hasConflict = useConflict().entry !== undefined;
+  if (parked.length > 0) return 'parked';
+  return waiting && (isStalled || hasConflict) ? 'waiting' : null;
 }
 
 export interface Draft<T> {
