@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
+import { keepAppFiles } from '../device/appFiles';
 import { isInForeground, onWakeUp } from '../device/wakeUps';
 import { Pacer, Runtime, type Platform } from '../sync';
 import { departmentResource, peopleResource, useAll } from './core';
@@ -17,6 +18,7 @@ interface Props {
 export function DataProvider({ children, platform }: Props): ReactElement {
   const [runtime] = useState(() => new Runtime(platform ?? devicePlatform()));
   useEffect(() => {
+    keepAppFiles();
     void runtime.start();
     return () => void runtime.stop();
   }, [runtime]);
