@@ -14,7 +14,8 @@ const APP_LAYERS = 'routes pages components navigation theme services sync redux
   ' ',
 );
 const SERVER_AREAS =
-  'people standards planning audits actions attachments documents training complaints maintenance reports history';
+  'people standards planning audits actions attachments surveyor insights history dashboard ' +
+  'documents training complaints maintenance reports';
 const SERVER_LAYERS = ['cli', 'http', SERVER_AREAS, 'records', 'db files'];
 
 function downwardsOnly(root, layers) {

@@ -82,7 +82,7 @@ export function list<T>(
   min = 0,
 ): yup.ArraySchema<T[] | undefined, yup.AnyObject> {
   return yup
-    .array(item)
+    .array<yup.AnyObject, T>(item)
     .min(min, problem('tooFew', { min }))
     .max(max, problem('tooMany', { max }))
     .meta({ minItems: min, maxItems: max });
