@@ -1,0 +1,6 @@
+export * from './dates';
+export * from './grid';
+export * from './handOver';
+export * from './programme';
+export * from './schemas';
+export * from './series';
