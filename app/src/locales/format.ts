@@ -3,7 +3,7 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
-import type { Language } from './i18n';
+import type { Language } from './languages';
 
 export interface Format {
   /** `4 Jan`, with the year when it is not this one. */

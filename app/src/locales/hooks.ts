@@ -1,7 +1,7 @@
 import type { Problem } from '@hqms/domain/errors';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isLanguage, type Language } from './i18n';
+import { isLanguage, type Language } from './languages';
 
 export function useLanguage(): Language {
   const { language } = useTranslation().i18n;

@@ -9,13 +9,6 @@ declare module 'i18next' {
   }
 }
 
-/** Each language by its own name, so that anyone can find theirs. */
-export const LANGUAGE_NAMES = { en: 'English', es: 'Español' } as const;
-export type Language = keyof typeof LANGUAGE_NAMES;
-export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
-
-export const isLanguage = (value: unknown): value is Language => LANGUAGES.some((code) => code === value);
-
 void i18next.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',

@@ -1,3 +1,4 @@
 export * from './format';
 export * from './hooks';
 export * from './i18n';
+export * from './languages';

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  AccessibilityInfo,
+  Pressable as NativePressable,
+  StyleSheet,
+  type PressableProps as NativePressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { tick } from '../../device/haptics';
+
+export interface PressableProps extends Omit<NativePressableProps, 'style' | 'children' | 'onPress'> {
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+// One subscription for the app, where a hook would make one for every control.
+let isMotionReduced = false;
+const noteMotion = (reduced: boolean): void => {
+  isMotionReduced = reduced;
+};
+void AccessibilityInfo.isReduceMotionEnabled().then(noteMotion);
+AccessibilityInfo.addEventListener('reduceMotionChanged', noteMotion);
+
+/** Whatever can be tapped: it shrinks slightly under the finger and gives a light tick. */
+export function Pressable({ onPress, style, role = 'button', ...props }: PressableProps): ReactElement {
+  return (
+    <NativePressable
+      {...props}
+      role={role}
+      onPress={() => {
+        tick();
+        onPress?.();
+      }}
+      style={({ pressed }) => [style, pressed && (isMotionReduced ? styles.dimmed : styles.shrunk)]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.7 },
+  shrunk: { opacity: 0.85, transform: [{ scale: 0.98 }] },
+});

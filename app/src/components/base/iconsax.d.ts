@@ -1,0 +1,6 @@
+declare module 'iconsax-react-nativejs/dist/esm/*' {
+  import type { Icon } from 'iconsax-react-nativejs';
+
+  const icon: Icon;
+  export default icon;
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { colors, tones, type Tone } from '../../theme';
+import { Text } from '../base/Text';
+import { clampShare } from './ProgressBar';
+
+interface RingProps {
+  /** From 0 to 1. */
+  value: number;
+  /** The figure in the middle. */
+  label: string;
+  caption?: string;
+  tone?: Tone;
+  size?: number;
+}
+
+export function Ring({ value, label, caption, tone = 'accent', size = 116 }: RingProps): ReactElement {
+  const strokeWidth = Math.round(size / 10.5);
+  const centre = size / 2;
+  const circle = { cx: centre, cy: centre, r: centre - strokeWidth / 2, strokeWidth, fill: 'none' };
+  const length = 2 * Math.PI * circle.r;
+  const share = clampShare(value);
+  const fontSize = Math.round(size / Math.max(5, label.length * 0.95));
+  return (
+    <View accessible style={[styles.ring, { width: size, height: size, padding: strokeWidth + 2 }]}>
+      <Svg aria-hidden width={size} height={size} style={styles.drawing}>
+        <Circle {...circle} stroke={colors.hairline} />
+        {share > 0 && (
+          <Circle
+            {...circle}
+            stroke={tones[tone].fill}
+            strokeLinecap="round"
+            strokeDasharray={`${length * share} ${length}`}
+          />
+        )}
+      </Svg>
+      <Text variant="figure" maxFontSizeMultiplier={1.1} style={{ fontSize, lineHeight: fontSize * 1.2 }}>
+        {label}
+      </Text>
+      {caption !== undefined && (
+        <Text variant="caption" centred maxFontSizeMultiplier={1.1} style={styles.caption}>
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
+  drawing: { position: 'absolute', top: 0, left: 0, transform: [{ rotate: '-90deg' }] },
+  caption: { fontSize: 11, lineHeight: 14 },
+});

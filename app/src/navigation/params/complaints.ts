@@ -1,0 +1,6 @@
+import type { Id } from '@hqms/domain/records';
+
+export type ComplaintParams = {
+  Complaints: undefined;
+  Complaint: { id: Id };
+};

@@ -1,0 +1,1 @@
+export type InsightParams = Record<never, never>;

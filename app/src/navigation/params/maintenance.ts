@@ -1,0 +1,6 @@
+import type { Id } from '@hqms/domain/records';
+
+export type MaintenanceParams = {
+  Maintenance: undefined;
+  WorkOrder: { id: Id };
+};

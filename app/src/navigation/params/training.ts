@@ -1,0 +1,3 @@
+export type TrainingParams = {
+  Training: undefined;
+};

@@ -1,0 +1,6 @@
+import type { AreaRoutes } from '../types';
+
+export const auditRoutes: AreaRoutes = {
+  tab: 'Audits',
+  screens: {},
+};

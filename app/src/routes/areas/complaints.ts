@@ -1,0 +1,6 @@
+import type { AreaRoutes } from '../types';
+
+export const complaintRoutes: AreaRoutes = {
+  tab: 'Complaints',
+  screens: {},
+};

@@ -1,0 +1,6 @@
+import type { AreaRoutes } from '../types';
+
+export const dashboardRoutes: AreaRoutes = {
+  tab: 'Dashboard',
+  screens: {},
+};

@@ -1,0 +1,6 @@
+import type { AreaRoutes } from '../types';
+
+export const historyRoutes: AreaRoutes = {
+  tab: 'Audits',
+  screens: {},
+};

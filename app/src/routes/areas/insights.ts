@@ -1,0 +1,6 @@
+import type { AreaRoutes } from '../types';
+
+export const insightRoutes: AreaRoutes = {
+  tab: 'Audits',
+  screens: {},
+};

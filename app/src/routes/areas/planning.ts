@@ -1,0 +1,6 @@
+import type { AreaRoutes } from '../types';
+
+export const planningRoutes: AreaRoutes = {
+  tab: 'Audits',
+  screens: {},
+};

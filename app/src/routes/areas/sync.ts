@@ -1,0 +1,6 @@
+import type { AreaRoutes } from '../types';
+
+export const syncRoutes: AreaRoutes = {
+  tab: 'More',
+  screens: {},
+};

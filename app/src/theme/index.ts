@@ -1,0 +1,3 @@
+export * from './scoreTone';
+export * from './useLayout';
+export * from './values';
