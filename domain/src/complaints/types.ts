@@ -6,15 +6,17 @@ export const COMPLAINANT_TYPES = ['patient', 'relative', 'visitor', 'staff', 'ot
 export const SEVERITIES = ['low', 'medium', 'high', 'critical'] as const;
 export const COMPLAINT_STATUSES = ['new', 'acknowledged', 'investigating', 'resolved', 'closed'] as const;
 
+export type Channel = (typeof CHANNELS)[number];
+export type ComplainantType = (typeof COMPLAINANT_TYPES)[number];
 export type Severity = (typeof SEVERITIES)[number];
 export type ComplaintStatus = (typeof COMPLAINT_STATUSES)[number];
 
 export interface Complaint extends Stored {
   /** Null on a device until the server has numbered it. */
   reference: string | null;
-  channel: (typeof CHANNELS)[number];
+  channel: Channel;
   receivedAt: Instant;
-  complainantType: (typeof COMPLAINANT_TYPES)[number];
+  complainantType: ComplainantType;
   /** Absent for everyone but the quality roles, and from a device's stored cache. */
   patientRef?: string | null;
   description: string;

@@ -17,6 +17,7 @@ export interface Equipment extends Stored {
   criticality: Criticality;
   status: EquipmentStatus;
   commissionedAt: Day;
+  retiredAt: Instant | null;
 }
 
 export interface MaintenanceSchedule extends Stored {
@@ -26,20 +27,36 @@ export interface MaintenanceSchedule extends Stored {
   nextDue: Day;
 }
 
+export interface Spell {
+  start: Instant;
+  end: Instant;
+}
+
 export interface WorkOrder extends Stored {
   equipmentId: Id;
   departmentId: Id | null;
   scheduleId: Id | null;
   type: 'preventive' | 'corrective';
+  /** Null when a schedule made it. */
   requestedById: Id | null;
+  requestedAt: Instant;
   assigneeId: Id | null;
   description: string;
   status: OrderStatus;
   dueDate: Day;
   downtimeStart: Instant | null;
+  /** Null while the downtime runs. */
   downtimeEnd: Instant | null;
+  /** Finished spells, when the equipment went down more than once under this order. */
+  earlierDowntime: Spell[];
   workNote: string;
   partsNote: string;
   completedAt: Instant | null;
   photoIds: Id[];
+}
+
+/** A piece of equipment with its unfinished orders, which change together. */
+export interface Asset {
+  equipment: Equipment;
+  orders: readonly WorkOrder[];
 }

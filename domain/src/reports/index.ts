@@ -1,0 +1,4 @@
+export * from './query';
+export * from './report';
+export * from './samples';
+export * from './uptime';

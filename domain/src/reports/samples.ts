@@ -1,0 +1,31 @@
+import type { Audit } from '../audits';
+import { localDay, type Day, type Instant } from '../calendar';
+import type { Id } from '../records';
+
+/** One row of a report as the fraction `part ÷ whole`, so that rows add up without rounding or bias. */
+export interface Sample {
+  date: Day;
+  departmentId: Id | null;
+  part: number;
+  /** 0 for a row without a value, which then counts in no figure. */
+  whole: number;
+}
+
+const DAY_MS = 86_400_000;
+
+export function complianceSample(
+  { departmentId, score, completedAt }: Pick<Audit, 'departmentId' | 'score'> & { completedAt: Instant },
+  timeZone: string,
+): Sample {
+  const date = localDay(completedAt, timeZone);
+  // In tenths, which are whole numbers.
+  return { date, departmentId, part: Math.round((score ?? 0) * 10), whole: score === null ? 0 : 10 };
+}
+
+export function resolutionSample(
+  { departmentId, receivedAt, resolvedAt }: { departmentId: Id; receivedAt: Instant; resolvedAt: Instant },
+  timeZone: string,
+): Sample {
+  const part = Date.parse(resolvedAt) - Date.parse(receivedAt);
+  return { date: localDay(resolvedAt, timeZone), departmentId, part, whole: DAY_MS };
+}
