@@ -1,0 +1,3 @@
+export * from './hooks';
+export * from './resource';
+export type { ImportTarget, StandardWrites } from './writes';
