@@ -3,6 +3,7 @@ import { Provider } from 'react-redux';
 import { keepAppFiles } from '../device/appFiles';
 import { isInForeground, onWakeUp } from '../device/wakeUps';
 import { Pacer, Runtime, type Platform } from '../sync';
+import { saveDraftedNotes } from './audits/roundWrites';
 import { departmentResource, peopleResource, useAll } from './core';
 import { DataContext, useAppState } from './core/context';
 import { devicePlatform } from './devicePlatform';
@@ -36,6 +37,7 @@ function Paced({ runtime, children }: { runtime: Runtime; children: ReactNode })
 
   useEffect(() => {
     if (!workspace) return;
+    void saveDraftedNotes(workspace);
     const started = new Pacer(workspace, { prefetch: () => fetchWorkingSet(workspace), isInForeground });
     const stopListening = onWakeUp(started.wake);
     pacer.current = started;

@@ -18,7 +18,7 @@ export class Chains {
     private readonly prefix: string,
   ) {}
 
-  /** No form is open yet, so only the chains of records with waiting changes still matter. */
+  /** No form is open yet, so only the chains of records with waiting changes or drafts still matter. */
   async load(isNeeded: (id: Id) => boolean): Promise<void> {
     for (const [id, chain] of await this.journal.load<Chain>(this.prefix)) {
       if (isNeeded(id)) this.chains.set(id, chain);

@@ -15,15 +15,15 @@ export function mineIn({ effects, target }: QueueEntry): Values {
 
 /** The fields that the user set, leaving out those that follow from them. */
 export const editedFields = (entry: QueueEntry): string[] =>
-  Object.keys(entry.before).filter((field) => field in entry.body);
+  Object.keys(mineIn(entry)).filter((field) => field in entry.body);
 
 /** True when a colleague has made the very same edit, so that there is nothing to choose. */
 export function isAlreadySo(entry: QueueEntry, theirs: AnyRecord): boolean {
-  const fields = editedFields(entry);
+  const mine = Object.entries(mineIn(entry));
   return (
     entry.kind === 'edit' &&
-    fields.length > 0 &&
-    fields.every((field) => isSameValue(entry.body[field], theirs[field]))
+    mine.length > 0 &&
+    mine.every(([field, value]) => isSameValue(value, theirs[field]))
   );
 }
 
@@ -41,7 +41,7 @@ function followers({ outbox, chains }: Parts, decided: QueueEntry, theirs: AnyRe
     if (entry.seq <= decided.seq || entry.target.id !== id || base(entry) !== base(decided)) continue;
     const fields = editedFields(entry);
     const isUndisputed = (field: string): boolean =>
-      settled.has(field) || isSameValue(entry.before[field], theirs[field]);
+      settled.has(field) || (field in entry.before && isSameValue(entry.before[field], theirs[field]));
     if (entry.kind !== 'edit' || !fields.every(isUndisputed)) break;
     for (const field of fields) settled.add(field);
     moved.push({ ...entry, version: theirs.version });

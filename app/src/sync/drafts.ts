@@ -18,9 +18,8 @@ export class Drafts {
     return this.values.get(key) as T | undefined;
   }
 
-  /** Whether any draft's key ends with this record's id. */
-  mentions(id: string): boolean {
-    return [...this.values.keys()].some((key) => key.endsWith(id));
+  keys(): string[] {
+    return [...this.values.keys()];
   }
 
   /** Null removes it. Keystrokes that come while the disk is busy are stored together. */

@@ -99,7 +99,8 @@ export class Workspace implements Parts {
 
     await Promise.all([this.cache.load(), this.reads.load(), this.outbox.load(), this.drafts.load()]);
     const isWaiting = (id: Id): boolean => this.outbox.countAbout(id) > 0;
-    await this.chains.load((id) => isWaiting(id) || this.drafts.mentions(id));
+    const drafted = this.drafts.keys();
+    await this.chains.load((id) => isWaiting(id) || drafted.some((key) => key.endsWith(id)));
     if (this.store.getState().link.unreadable === 0) await this.photos.sweep(isWaiting);
     this.adopt(this.me);
   }

@@ -12,6 +12,8 @@ import { actionsOf, auditResource, itemResource, withProgress } from './resource
 export interface RoundWrites {
   /** Leaving non-compliant is refused while the item has actions, unless `withdrawActions` is set. */
   answer: (item: AuditItem, result: Result, options?: { withdrawActions?: boolean }) => Promise<AuditItem>;
+  /** Stores the answers together. An item that no longer reads `from` is left alone. */
+  answerAll: (items: readonly AuditItem[], from: Result, to: Result) => Promise<void>;
   grade: (item: AuditItem, grade: AuditItem['grade']) => Promise<AuditItem>;
   /** `opened` is the item as it was when typing began. */
   note: (opened: AuditItem, note: string) => Promise<AuditItem>;
@@ -27,7 +29,16 @@ export interface NoteDraft {
   note: string;
 }
 
-export const noteKey = (itemId: Id): string => `note/${itemId}`;
+const NOTE = 'note/';
+
+export const noteKey = (itemId: Id): string => NOTE + itemId;
+
+/** Queues the notes that were being typed when the app last stopped. One that cannot be stays a draft. */
+export async function saveDraftedNotes(workspace: Workspace): Promise<void> {
+  const { saveNote } = roundWritesOf(workspace);
+  const keys = workspace.drafts.keys().filter((key) => key.startsWith(NOTE));
+  await Promise.allSettled(keys.map((key) => saveNote(key.slice(NOTE.length))));
+}
 
 export function roundWritesOf(workspace: Workspace): RoundWrites {
   const { together } = writesOf(workspace);
@@ -49,7 +60,9 @@ export function roundWritesOf(workspace: Workspace): RoundWrites {
       after: withdrawn,
       rule: (item, changes, { actor }) => {
         requireAllowed(mayRunAudits(actor));
-        return editItem(item, changes, audit, remaining);
+        // A note that a colleague's Complete has overtaken is queued all the same, to be parked with its text.
+        const isLateNote = changes.note !== undefined && drafts.get(noteKey(item.id)) !== undefined;
+        return isLateNote ? { ...item, note: changes.note ?? '' } : editItem(item, changes, audit, remaining);
       },
     });
   }
@@ -82,6 +95,13 @@ export function roundWritesOf(workspace: Workspace): RoundWrites {
           'sync.changes.itemAnswered',
           doomed.map(({ id }) => id),
         );
+      }),
+
+    answerAll: (items, from, to) =>
+      together((batch) => {
+        for (const item of items.map((one) => tapped(batch, one))) {
+          if (item.result === from) edit(batch, item, { result: to }, 'sync.changes.itemAnswered');
+        }
       }),
 
     grade: (item, grade) =>

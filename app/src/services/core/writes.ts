@@ -1,4 +1,4 @@
-import { ENTITY_PATHS } from '@hqms/domain/entities';
+import { ENTITY_PATHS, forDeviceStorage } from '@hqms/domain/entities';
 import { changedFields, type Id, type Occasion, type Stored } from '@hqms/domain/records';
 import type { ParseKeys } from 'i18next';
 import { Failure } from '../../api';
@@ -97,10 +97,7 @@ export class Batch {
       body: { ...changes, ...(typeof write.extra === 'function' ? write.extra(next) : write.extra) },
       version: opened.version,
       effects: [{ kind: 'set', entity: kind.entity, id: next.id, values: pick(next, fields) }, ...others],
-      before: pick(
-        { ...current, ...opened },
-        fields.filter((field) => field !== 'patientRef'),
-      ),
+      before: forDeviceStorage(kind.entity, pick({ ...current, ...opened }, fields)),
     });
     return next;
   }
