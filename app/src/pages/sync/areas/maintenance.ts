@@ -1,0 +1,3 @@
+import type { AreaSync } from './types';
+
+export const maintenanceSync: AreaSync = {};

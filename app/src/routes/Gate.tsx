@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useSession } from '../services/core';
+import { Workspace } from './Workspace';
+
+export function Gate(): ReactElement | null {
+  const { phase, generation } = useSession();
+  return phase === 'ready' ? <Workspace key={generation} /> : null;
+}

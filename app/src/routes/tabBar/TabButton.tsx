@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from 'react-native-paper';
+import { Icon, Pressable, Text, type IconName } from '../../components';
+import { colors, radius } from '../../theme';
+import { ROUTES } from '../registry';
+import type { TabName } from '../types';
+
+const ICONS: Record<TabName, IconName> = {
+  Dashboard: 'dashboard',
+  Audits: 'audit',
+  Documents: 'document',
+  Training: 'training',
+  Complaints: 'complaint',
+  Maintenance: 'maintenance',
+  More: 'more',
+};
+const LARGEST_BADGE = 99;
+
+const useNoBadge = (): undefined => undefined;
+
+interface TabButtonProps {
+  tab: TabName;
+  selected: boolean;
+  showsLabel: boolean;
+  width: number;
+  onPress: () => void;
+}
+
+export function TabButton({ tab, selected, showsLabel, width, onPress }: TabButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const useBadge = ROUTES.get(tab)?.useBadge ?? useNoBadge;
+  const count = useBadge() ?? 0;
+  const name = t(`common.tabs.${tab}`);
+  const color = selected ? colors.onPrimary : colors.onPrimaryMuted;
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={selected}
+      aria-label={count > 0 ? t('common.tabs.withBadge', { name, count }) : name}
+      onPress={onPress}
+      style={[styles.tab, { width }, selected && styles.selected]}
+    >
+      <View>
+        <Icon name={ICONS[tab]} size={23} color={color} filled={selected} />
+        {count > 0 && (
+          <Badge aria-hidden size={18} style={styles.badge}>
+            {count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count}
+          </Badge>
+        )}
+      </View>
+      {showsLabel && (
+        <Text
+          variant="small"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          style={styles.label}
+        >
+          {name}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radius.round },
+  selected: { backgroundColor: colors.primaryHighlight },
+  label: { fontSize: 11.5 },
+  badge: {
+    position: 'absolute',
+    top: -5,
+    left: 14,
+    fontSize: 11,
+    fontWeight: '700',
+    color: colors.text,
+    backgroundColor: colors.accent,
+  },
+});
