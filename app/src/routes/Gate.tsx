@@ -3,6 +3,6 @@ import { useSession } from '../services/core';
 import { Workspace } from './Workspace';
 
 export function Gate(): ReactElement | null {
-  const { phase, generation } = useSession();
-  return phase === 'ready' ? <Workspace key={generation} /> : null;
+  const { phase } = useSession();
+  return phase === 'ready' ? <Workspace /> : null;
 }

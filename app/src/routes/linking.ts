@@ -11,7 +11,9 @@ import { ROUTES, stackName } from './registry';
 import type { TabName } from './types';
 
 const FLAT = {
-  screens: Object.fromEntries(Array.from(ROUTES, ([name, { path, parse }]) => [name, { path, parse }])),
+  screens: Object.fromEntries(
+    Array.from(ROUTES, ([name, { path, parse, stringify }]) => [name, { path, parse, stringify }]),
+  ),
 } as LinkingOptions<ParamListBase>['config'];
 
 /** A link names one screen. It opens above the first screen of its tab, so that Back has somewhere to go. */

@@ -20,6 +20,8 @@ export interface ScreenRoute<Params = Record<string, unknown>> {
   path: string;
   /** Reads the params that are not text. */
   parse?: { [Name in keyof Params]?: (text: string) => Params[Name] };
+  /** Writes the params that are objects or lists. */
+  stringify?: { [Name in keyof Params]?: (value: Params[Name]) => string };
   /** The domain's rule for who may open it. Others see "Access denied", and no tab or More row for it. */
   allowed?: (actor: Membership) => boolean;
   /** For forms and checklist rounds. */

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   AccessibilityInfo,
+  Platform,
   Pressable as NativePressable,
   StyleSheet,
   type PressableProps as NativePressableProps,
@@ -25,11 +26,21 @@ const noteMotion = (reduced: boolean): void => {
 void AccessibilityInfo.isReduceMotionEnabled().then(noteMotion);
 AccessibilityInfo.addEventListener('reduceMotionChanged', noteMotion);
 
+/** react-native-web answers the space bar only on a button, but radios, checkboxes and tabs should too. */
+const pressedBySpace = (onPress?: () => void): object => ({
+  onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) onPress?.();
+  },
+});
+
 /** Whatever can be tapped: it shrinks slightly under the finger and gives a light tick. */
 export function Pressable({ onPress, style, role = 'button', ...props }: PressableProps): ReactElement {
   return (
     <NativePressable
       {...props}
+      {...(Platform.OS === 'web' && role !== 'button' && !props.disabled && pressedBySpace(onPress))}
       role={role}
       onPress={() => {
         tick();

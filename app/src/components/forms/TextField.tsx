@@ -1,6 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type TextInput as NativeTextInput,
+  type TextInputProps,
+} from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { colors, space, typography } from '../../theme';
 import { IconButton } from '../controls/IconButton';
@@ -29,6 +35,7 @@ export interface TextFieldProps extends FieldProps, InputProps {
   /** How tall a multiline field starts. */
   lines?: number;
   trailing?: ReactNode;
+  ref?: Ref<NativeTextInput>;
 }
 
 const PADDING = 12;
