@@ -80,7 +80,6 @@ export const sync = {
   },
   conflict: {
     title: 'Someone else changed this',
-    yours: 'Your change',
     changedBy: '{{name}} changed this record on {{when}}.',
     changedByYou: 'You changed this record on {{when}}, on another device or screen.',
     changedByServer: 'The server changed this record on {{when}}.',
@@ -90,7 +89,6 @@ export const sync = {
     value: '{{field}}, {{side}}: {{value}}',
     keepMine: 'Keep mine',
     takeTheirs: 'Take theirs',
-    later: 'Decide later',
     lookAgain: 'Look at it again',
     mustLookAgain:
       'Your sign-off was for an earlier version, so it was not applied. Look at the record as it now is, then decide again.',

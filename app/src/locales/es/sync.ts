@@ -83,7 +83,6 @@ export const sync: typeof english = {
   },
   conflict: {
     title: 'Otra persona cambió esto',
-    yours: 'Su cambio',
     changedBy: '{{name}} cambió este registro el {{when}}.',
     changedByYou: 'Usted cambió este registro el {{when}}, en otro dispositivo o pantalla.',
     changedByServer: 'El servidor cambió este registro el {{when}}.',
@@ -93,7 +92,6 @@ export const sync: typeof english = {
     value: '{{field}}, {{side}}: {{value}}',
     keepMine: 'Conservar lo mío',
     takeTheirs: 'Aceptar lo suyo',
-    later: 'Decidir más tarde',
     lookAgain: 'Volver a revisarlo',
     mustLookAgain:
       'Su visto bueno era para una versión anterior y no se ha aplicado. Revise el registro tal como está ahora y vuelva a decidir.',
