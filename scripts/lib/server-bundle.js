@@ -14,6 +14,8 @@ export function serverBundleOptions() {
     entryPoints: { cli: 'server/src/cli/main.ts', worker: 'server/src/cli/worker.ts' },
     outdir: 'dist',
     bundle: true,
+    splitting: true,
+    chunkNames: 'chunks/[name]-[hash]',
     platform: 'node',
     format: 'esm',
     target: 'node20',

@@ -1,0 +1,6 @@
+import { listRoutes } from '../records/lists';
+import type { Area } from '../records/route';
+import { actionList } from './list';
+import { actionRoutes } from './routes';
+
+export const actionsArea: Area = { routes: [...listRoutes(actionList), ...actionRoutes] };

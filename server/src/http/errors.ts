@@ -1,0 +1,27 @@
+import { Refusal, statusOf } from '@hqms/domain/errors';
+import { LIMITS } from '@hqms/domain/records';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDuplicate } from '../db/engines';
+
+function refusalFor(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  if (isDuplicate(error)) return new Refusal('duplicate');
+  const status = error.statusCode ?? 500;
+  if (status === 413)
+    return new Refusal('tooLarge', { params: { limit: `${LIMITS.jsonBytes / 1_048_576} MB` } });
+  if (status === 415) return new Refusal('unsupportedType');
+  return new Refusal(status < 500 ? 'unreadable' : 'serverFault');
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, body, details } = refusalFor(error);
+  if (code === 'serverFault') {
+    // A database error's other fields can quote the row, and so a patient's words.
+    request.log.error(
+      { route: request.routeOptions.url, code: error.code, stack: error.stack },
+      'Request failed',
+    );
+  }
+  if (code === 'tooManyRequests') reply.header('retry-after', details.params?.seconds);
+  reply.code(statusOf(code)).send(body);
+}
