@@ -1,0 +1,93 @@
+import { FlashList, type FlashListRef, type ListRenderItem, type ViewToken } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmptyState, useFloatingGap } from '../../../components';
+import { TypingScrollView } from '../../../device/keyboard';
+import { itemResource } from '../../../services/audits';
+import { useHeldChildren } from '../../../services/core';
+import { useRound, useView } from '../state/context';
+import { linesOf, type Line } from '../state/outline';
+import { ItemRow } from './ItemRow';
+import { SectionHeading } from './SectionHeading';
+
+/** Room for the dock with its note on two lines. */
+const DOCK_CLEARANCE = 116;
+/** Keeps a little of the previous row in view above an item that is scrolled to. */
+const LEAD_IN = 96;
+const NO_ANCHORING = { disabled: true };
+const SOME_OF_IT = { itemVisiblePercentThreshold: 30, minimumViewTime: 100 };
+
+const keyOf = (line: Line): string => line.key;
+const kindOf = (line: Line): string => line.kind;
+const drawLine: ListRenderItem<Line> = ({ item }) =>
+  item.kind === 'item' ? <ItemRow id={item.key} /> : <SectionHeading section={item.section} />;
+
+export function Checklist(): ReactElement {
+  const items = useHeldChildren(itemResource, useRound().controller.auditId);
+  const only = useView((view) => view.only);
+  // Items only ever join or leave at the end, and an answer moves none of them.
+  // eslint-disable-next-line react-hooks/exhaustive-deps
+  const lines = useMemo(() => linesOf(items, only), [items.length, items.at(-1)?.id, only]);
+  return <Lines lines={lines} />;
+}
+
+const Lines = memo(function Lines({ lines }: { lines: readonly Line[] }): ReactElement {
+  const { t } = useTranslation();
+  const { view } = useRound().controller;
+  const list = useRef<FlashListRef<Line>>(null);
+  const [isLoaded, setLoaded] = useState(false);
+  const paddingBottom = useFloatingGap() + DOCK_CLEARANCE;
+
+  useEffect(() => {
+    let reached: object | null = null;
+    function follow(): void {
+      const { target } = view.state;
+      if (!isLoaded || !target || target === reached) return;
+      const index = lines.findIndex((line) => line.key === target.key);
+      // A line that is not there yet is scrolled to when the list next changes.
+      if (index < 0) return;
+      reached = target;
+      const viewOffset = lines[index]?.kind === 'item' ? -LEAD_IN : 0;
+      void list.current?.scrollToIndex({ index, viewOffset, animated: false });
+    }
+    follow();
+    return view.subscribe(follow);
+  }, [view, lines, isLoaded]);
+
+  const followSection = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Line>[] }) => {
+      const shown = viewableItems.map(({ item }) => item.section);
+      if (shown.length > 0 && !shown.some((section) => section === view.state.section))
+        view.set({ section: shown[0] });
+    },
+    [view],
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      data={lines}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={drawLine}
+      renderScrollComponent={TypingScrollView}
+      onLoad={() => setLoaded(true)}
+      onViewableItemsChanged={followSection}
+      viewabilityConfig={SOME_OF_IT}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      ListEmptyComponent={
+        <EmptyState
+          icon="tick"
+          tone="good"
+          title={t('round.nothingPending')}
+          hint={t('round.nothingPendingHint')}
+        />
+      }
+      contentContainerStyle={{ paddingBottom }}
+      style={styles.list}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ list: { flex: 1 } });
