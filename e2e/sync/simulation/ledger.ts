@@ -17,10 +17,10 @@ const TEXT = /^Text \d+$/;
 const isText = (value: unknown): value is string => typeof value === 'string' && TEXT.test(value);
 const photoIdsIn = (values?: Record<string, unknown>) => (values?.photoIds ?? []) as string[];
 
-function markOf({ kind, target, path, body: { seenQuestion, ...body } }: QueueEntry) {
+function markOf({ kind, target, path, body }: QueueEntry) {
   if (target.entity === 'attachment') return `${target.id} ${kind === 'upload' ? 'addPhoto' : 'removePhoto'}`;
   const verb = kind === 'remove' ? 'withdraw' : path.split('/').at(-1);
-  return `${target.id} ${Object.values(body).find(isText) ?? body.result ?? body.grade ?? verb}`;
+  return `${target.id} ${Object.values({ ...body, seenQuestion: null }).find(isText) ?? body.result ?? body.grade ?? verb}`;
 }
 
 function marksOf({ entityId, action, reason, diff }: LogEntry) {
