@@ -55,5 +55,6 @@ export * from './photos/Photo';
 export { PhotoField, PhotoStrip } from './photos/PhotoStrip';
 export * from './photos/PhotoViewer';
 export * from './photos/useStrandedPhotos';
+export * from './sync/ParkedNotice';
 export * from './sync/RecordMark';
 export * from './useFormat';

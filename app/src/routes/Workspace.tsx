@@ -5,6 +5,7 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStrandedPhotos } from '../components';
 import { CanOpenContext, type RouteName, type RouteParams } from '../navigation';
+import { ConflictDialog } from '../pages/sync/ConflictDialog';
 import { useActor } from '../services/core';
 import { navigationTheme } from '../theme/libraries';
 import { linkingFor } from './linking';
@@ -51,6 +52,7 @@ export function Workspace(): ReactElement {
             </Tabs.Screen>
           ))}
         </Tabs.Navigator>
+        <ConflictDialog />
       </NavigationContainer>
     </CanOpenContext>
   );
