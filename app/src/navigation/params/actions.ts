@@ -1,7 +1,9 @@
-import type { CorrectiveAction } from '@hqms/domain/actions';
+import type { ActionFilter, SourceType } from '@hqms/domain/actions';
 import type { Id } from '@hqms/domain/records';
 
 export type ActionParams = {
   Action: { id: Id };
-  ActionEditor: { id?: Id; sourceType?: CorrectiveAction['sourceType']; sourceId?: Id };
+  /** `id` edits an action. The other two raise one. */
+  ActionEditor: { id?: Id; sourceType?: SourceType; sourceId?: Id };
+  ActionList: { filter?: ActionFilter } | undefined;
 };
