@@ -1,5 +1,5 @@
-import { buildServer } from './lib/server-bundle.js';
-import { buildWeb } from './lib/web-bundle.js';
+import { build } from './lib/build.js';
+import { markInstalled } from './lib/install.js';
 
-await buildServer();
-await buildWeb();
+if (process.env.npm_command === 'ci' || process.env.npm_command === 'install') await markInstalled();
+await build();

@@ -1,16 +1,21 @@
-import { closeAudit, mayRunAudits } from '@hqms/domain/audits';
+import { closeAudit, mayRunAudits, type Audit } from '@hqms/domain/audits';
 import { field } from '@hqms/domain/validation';
 import { actionsOfAudit } from '../actions/table';
 import { changeRoute } from '../records/resource';
+import type { Write } from '../records/write';
 import { audits } from './resource';
+import { auditTable } from './tables';
+
+export async function closeAndSeal(write: Write, audit: Audit): Promise<Audit> {
+  write.notBefore(write.now);
+  const closed = closeAudit(audit, await actionsOfAudit(write.db, audit.id), write);
+  return write.update(auditTable, audit, closed, { action: 'close' });
+}
 
 export const closeRoute = changeRoute(audits, {
   verb: 'close',
   summary: 'Close an audit whose actions are all verified. It never changes again.',
   body: field.versionOnly,
   allowed: mayRunAudits,
-  apply: async (write, audit, _body, save) => {
-    write.notBefore(write.now);
-    return save(closeAudit(audit, await actionsOfAudit(write.db, audit.id), write));
-  },
+  apply: (write, audit) => closeAndSeal(write, audit),
 });

@@ -15,7 +15,8 @@ export const TEXT = 'text not null';
 export const WHOLE = 'integer not null';
 export const KEY = 'text not null primary key';
 export const ownedBy = (table: string): string => `${TEXT} references "${table}" (id) on delete cascade`;
-export const optionalLink = (table: string): string => `text references "${table}" (id)`;
+/** Deferrable, so that a restore can fill the tables in any order. */
+export const optionalLink = (table: string): string => `text references "${table}" (id) deferrable`;
 export const link = (table: string): string => `${optionalLink(table)} not null`;
 
 const RECORD_COLUMNS = {
