@@ -1,5 +1,5 @@
 import { newRecord, withChanges, type Occasion } from '../records';
-import { settleQuestions } from './questions';
+import { settleQuestions, unlinked } from './questions';
 import type { ChecklistEdit, NewChecklist } from './schemas';
 import type { Checklist, Standard } from './types';
 
@@ -20,10 +20,7 @@ export function editChecklist(
   standard: Standard,
   occasion: Occasion,
 ): Checklist {
-  const earlier =
-    standard.id === checklist.standardId
-      ? checklist.questions
-      : checklist.questions.map((question) => ({ ...question, clauseId: null }));
+  const earlier = standard.id === checklist.standardId ? checklist.questions : unlinked(checklist.questions);
   return withChanges(checklist, {
     title: edit.title?.trim(),
     standardId: standard.id,

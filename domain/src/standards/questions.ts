@@ -2,7 +2,7 @@ import type { InferType } from 'yup';
 import { refuseField } from '../errors';
 import { LIMITS, type Id, type Setting } from '../records';
 import { field, requireDistinct, trimmedOrNull } from '../validation';
-import type { Question, Standard } from './types';
+import type { Clause, Question, Standard } from './types';
 
 export const questionSchema = field.shape({
   id: field.id(),
@@ -14,6 +14,30 @@ export const questionSchema = field.shape({
 export type QuestionInput = InferType<typeof questionSchema>;
 
 export const questionsSchema = field.list(questionSchema.defined(), LIMITS.questions);
+
+export const questionFromClause = ({ id, text }: Clause): Question => ({
+  id,
+  question: text,
+  section: null,
+  guidance: null,
+  clauseId: id,
+});
+
+/** Links are to one standard's clauses, so a move to another standard drops them. */
+export const unlinked = (questions: readonly Question[]): Question[] =>
+  questions.map((question) => ({ ...question, clauseId: null }));
+
+/** An audit's or a checklist's questions for a new checklist: the same ids, and the links that still hold. */
+export function copiedQuestions(questions: readonly Question[], { clauses }: Standard): Question[] {
+  const clauseIds = new Set<Id | null>(clauses.map(({ id }) => id));
+  return questions.map(({ id, question, section, guidance, clauseId }) => ({
+    id,
+    question,
+    section,
+    guidance,
+    clauseId: clauseIds.has(clauseId) ? clauseId : null,
+  }));
+}
 
 /**
  * Gives each question its id and checks its clause. A clause used word for word as a question lends it

@@ -1,12 +1,12 @@
 import type { Checklist, Standard } from '../types';
 import { EXPORT_COLUMN } from './vocabulary';
 
-export const standardTable = ({ clauses }: Pick<Standard, 'clauses'>): string[][] => [
+export const standardRows = ({ clauses }: Pick<Standard, 'clauses'>): string[][] => [
   ['ref', 'text', EXPORT_COLUMN],
   ...clauses.map(({ id, ref, text }) => [ref, text, id]),
 ];
 
-export function checklistTable(
+export function checklistRows(
   { questions }: Pick<Checklist, 'questions'>,
   { clauses }: Pick<Standard, 'clauses'>,
 ): string[][] {

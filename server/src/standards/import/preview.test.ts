@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { checklistTable, clausesFrom, questionsFrom, standardTable } from '@hqms/domain/standards';
+import { checklistRows, clausesFrom, questionsFrom, standardRows } from '@hqms/domain/standards';
 import ExcelJS from 'exceljs';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
@@ -185,7 +185,7 @@ describe('an export imports back the same', () => {
     const wording = (list: { ref: string; text: string }[]) => list.map(({ ref, text }) => [ref, text]);
     await fc.assert(
       fc.asyncProperty(clauses, async (clauses) => {
-        const { items } = await preview(toCsv(standardTable({ clauses })));
+        const { items } = await preview(toCsv(standardRows({ clauses })));
         expect(wording(clausesFrom(items, randomUUID))).toEqual(wording(clauses));
       }),
       { seed: 11, numRuns: 200 },
@@ -203,7 +203,7 @@ describe('an export imports back the same', () => {
           clauseId: clauses[at]?.id ?? null,
         }));
         const checklist = { questions: questions.map((one) => ({ ...one, id: randomUUID() })) };
-        const { items, links } = await preview(toCsv(checklistTable(checklist, { clauses })));
+        const { items, links } = await preview(toCsv(checklistRows(checklist, { clauses })));
         expect(questionsFrom(items, clauses, links)).toEqual(questions);
       }),
       { seed: 12, numRuns: 200 },
