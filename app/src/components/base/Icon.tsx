@@ -30,5 +30,5 @@ export const Icon = memo(function Icon({ name, size = 20, tone, color, filled }:
 
 const styles = StyleSheet.create({
   plain: { flexShrink: 0 },
-  turned: { flexShrink: 0, transform: [{ rotate: '45deg' }] },
+  turned: { flexShrink: 0, transform: [{ rotate: '45deg' }, { scale: 1.3 }] },
 });

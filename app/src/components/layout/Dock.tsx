@@ -14,7 +14,7 @@ interface DockProps {
 export function Dock({ note, children }: DockProps): ReactElement {
   const { isPhone } = useLayout();
   return (
-    <View style={[styles.dock, !isPhone && styles.roomy]}>
+    <View style={[styles.dock, !isPhone && styles.roomy, !isPhone && !note && styles.snug]}>
       {note ? (
         <Text
           variant={isPhone ? 'label' : 'strong'}
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   roomy: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  snug: { alignSelf: 'flex-end', maxWidth: '100%' },
   noteAbove: { paddingHorizontal: space.card, paddingVertical: 2 },
   noteBeside: { flex: 1, minWidth: 120, paddingHorizontal: 14 },
   buttons: {

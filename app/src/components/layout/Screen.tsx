@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flex: 1, gap: space.gap },
   column: { gap: space.gap },
-  dock: { position: 'absolute' },
+  dock: { position: 'absolute', pointerEvents: 'box-none' },
 });
