@@ -2,6 +2,8 @@ import { Migrator, type Migration } from 'kysely';
 import { people } from './migrations/001-people';
 import { log } from './migrations/002-log';
 import { audits } from './migrations/003-audits';
+import { complaints } from './migrations/004-complaints';
+import { maintenance } from './migrations/005-maintenance';
 import { builderFor, type Builder } from './migrations/builder';
 import type { Db } from './open';
 
@@ -10,6 +12,8 @@ const STEPS: Record<string, (builder: Builder) => Promise<void>> = {
   '001-people': people,
   '002-log': log,
   '003-audits': audits,
+  '004-complaints': complaints,
+  '005-maintenance': maintenance,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -2,7 +2,9 @@ import type { CorrectiveAction } from '@hqms/domain/actions';
 import type { Attachment } from '@hqms/domain/attachments';
 import type { Audit, AuditItem } from '@hqms/domain/audits';
 import type { Instant } from '@hqms/domain/calendar';
+import type { Complaint } from '@hqms/domain/complaints';
 import type { LogEntry } from '@hqms/domain/history';
+import type { Equipment, MaintenanceSchedule, WorkOrder } from '@hqms/domain/maintenance';
 import type { Department, Organisation, User } from '@hqms/domain/people';
 import type { Id } from '@hqms/domain/records';
 import type { Checklist, Standard } from '@hqms/domain/standards';
@@ -57,4 +59,10 @@ export interface Schema {
   };
   correctiveActions: Row<CorrectiveAction>;
   attachments: Row<Attachment> & { sha256: string };
+  complaints: Row<Complaint>;
+  /** The last reference given out in each year. */
+  complaintCounters: { year: number; last: number };
+  equipment: Row<Equipment> & { tagKey: string };
+  maintenanceSchedules: Row<MaintenanceSchedule>;
+  workOrders: Row<WorkOrder>;
 }

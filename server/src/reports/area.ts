@@ -1,3 +1,55 @@
-import type { Area } from '../records/route';
+import { requireAllowed } from '@hqms/domain/errors';
+import { oversees } from '@hqms/domain/records';
+import {
+  mayReadReport,
+  METRICS,
+  periodOf,
+  reportFileName,
+  reportOf,
+  reportQuerySchema,
+  tableOf,
+  type Metric,
+} from '@hqms/domain/reports';
+import { toCsv } from '../files/csv';
+import type { Job } from '../records/jobs';
+import { FileReply, readRoute, type Area, type Route } from '../records/route';
+import { SAMPLERS, type Scope } from './samples';
 
-export const reportsArea: Area = { routes: [] };
+const SUMMARIES: Record<Metric, string> = {
+  'audit-compliance': 'The score of each completed or closed audit, and their mean.',
+  'complaint-resolution': 'The days that each resolved complaint took, and their mean.',
+  'equipment-uptime': 'The share of time that equipment was in service, by department and month.',
+};
+
+/** It gives the reply as text, since a report can have tens of thousands of rows to write out. */
+const reportJob: Job<{ metric: Metric; scope: Scope; asCsv: boolean }, string> = {
+  name: 'report',
+  async run({ metric, scope, asCsv }, { db }) {
+    const samples = await SAMPLERS[metric](db, scope);
+    const departments = await db.selectFrom('departments').select(['id', 'name']).execute();
+    const names = new Map(departments.map(({ id, name }) => [id, name]));
+    const { from, to } = scope;
+    const report = reportOf(metric, { from, to }, samples, (id) => names.get(id ?? '') ?? '');
+    return asCsv ? toCsv(tableOf(metric, report)) : JSON.stringify(report);
+  },
+};
+
+const reportRoute = (metric: Metric): Route =>
+  readRoute({
+    path: `/reports/${metric}`,
+    summary: SUMMARIES[metric],
+    allowed: (actor) => mayReadReport(actor, metric),
+    query: reportQuerySchema,
+    read: async ({ services, actor, today, timeZone, now }, { query }) => {
+      const { departmentId } = query;
+      if (departmentId && actor.role === 'manager') requireAllowed(oversees(actor, departmentId));
+      const scope = { ...periodOf(query, today), actor, departmentId, timeZone, now };
+      const asCsv = query.format === 'csv';
+      const text = await services.jobs.run(reportJob, { metric, scope, asCsv });
+      return asCsv
+        ? new FileReply('text/csv; charset=utf-8', text, reportFileName(metric, scope))
+        : new FileReply('application/json; charset=utf-8', text);
+    },
+  });
+
+export const reportsArea: Area = { routes: METRICS.map(reportRoute), jobs: [reportJob] };
