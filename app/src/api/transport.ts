@@ -45,8 +45,7 @@ export const httpTransport: Transport = async (
     method,
     params: query,
     data: file ? formOf(body ?? {}, file) : body,
-    // Left alone, axios labels a device's form as URL-encoded. The platform adds the boundary.
-    headers: file ? { ...headers, 'Content-Type': 'multipart/form-data' } : headers,
+    headers,
     responseType: binary ? 'arraybuffer' : 'json',
     timeout: file || binary ? FILE_TIMEOUT_MS : TIMEOUT_MS,
     validateStatus: null,

@@ -6,6 +6,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export interface LinkState {
   /** Whether our server answered the last request. */
   online: boolean;
+  /** The last try at sending failed, and another is due. */
+  retrying: boolean;
   lastSyncAt: Instant | null;
   storageFull: boolean;
   /** Stored changes in a format that this version of the app cannot read. They are left as they are. */
@@ -16,6 +18,7 @@ export interface LinkState {
 
 export const initialLink: LinkState = {
   online: true,
+  retrying: false,
   lastSyncAt: null,
   storageFull: false,
   unreadable: 0,

@@ -1,3 +1,4 @@
+import { linkSlice } from '../redux';
 import type { Workspace } from './workspace';
 
 const POLL_MS = 8000;
@@ -6,6 +7,9 @@ const SETTLE_MS = 1200;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 const WORKING_SET_MS = 30_000;
+/** A large working set is fetched less often, so that it takes a twentieth of the time at most. */
+const REST_FACTOR = 20;
+const LONGEST_REST_MS = 300_000;
 
 export interface Pacing {
   /** Fetches what the user may need offline. */
@@ -26,7 +30,7 @@ export class Pacer {
   private pollTimer: Timer;
   private prefetching = false;
   private isSetStale = true;
-  private prefetchedAt = 0;
+  private restsUntil = 0;
   private readonly unsubscribe: () => void;
 
   constructor(
@@ -46,7 +50,7 @@ export class Pacer {
   /** Tries everything now. */
   readonly wake = (): void => {
     this.failures = 0;
-    this.prefetchedAt = 0;
+    this.restsUntil = 0;
     void this.send();
     void this.poll();
   };
@@ -72,6 +76,7 @@ export class Pacer {
     const halt = await this.workspace.sender.drain();
     this.sending = false;
     if (this.stopped) return;
+    this.workspace.store.dispatch(linkSlice.actions.changed({ retrying: halt === 'retryLater' }));
 
     if (halt === 'retryLater') {
       // The jitter keeps a ward's tablets from all returning in the same second.
@@ -111,11 +116,13 @@ export class Pacer {
   }
 
   private async prefetch(): Promise<void> {
-    if (!this.isSetStale || this.prefetching || Date.now() - this.prefetchedAt < WORKING_SET_MS) return;
+    if (!this.isSetStale || this.prefetching || Date.now() < this.restsUntil) return;
     this.prefetching = true;
     this.isSetStale = false;
-    this.prefetchedAt = Date.now();
+    const began = Date.now();
     await this.workspace.reads.inBackground(this.pacing.prefetch).catch(() => (this.isSetStale = true));
+    const rest = Math.min(LONGEST_REST_MS, Math.max(WORKING_SET_MS, (Date.now() - began) * REST_FACTOR));
+    this.restsUntil = Date.now() + rest;
     this.prefetching = false;
   }
 }

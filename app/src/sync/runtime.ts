@@ -171,7 +171,7 @@ export class Runtime {
     await this.closeWorkspace(wasSignedIn ? { phase: 'starting' } : {});
     await this.platform.vault.write(null);
     await this.eraseCache();
-    if (wasSignedIn) await this.remember({ me: null }).catch(() => undefined);
+    await this.remember({ me: null }).catch(() => undefined);
     this.set({ me: null, expired, phase: this.state.server ? 'signedOut' : 'needsServer' });
   }
 

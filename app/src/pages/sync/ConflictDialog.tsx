@@ -9,6 +9,7 @@ import { useProblemText } from '../../locales';
 import {
   theirsIn,
   useConflict,
+  useDerived,
   useErrorText,
   useLabelText,
   usePeople,
@@ -53,7 +54,11 @@ function Choice({ entry, onLater }: ChoiceProps): ReactElement {
   const label = useLabelText()(entry);
   const authorship = useAuthorship(entry);
   const [failure, setFailure] = useState<string | null>(null);
-  const frozen = refusalOf(() => AREAS[entry.target.entity]?.requireOpen?.(entry, workspace));
+  const { entity } = entry.target;
+  // That an item's audit is frozen may become known only after the dialog has opened.
+  const frozen = useDerived([entity, 'audit'], () =>
+    refusalOf(() => AREAS[entity]?.requireOpen?.(entry, workspace)),
+  );
 
   const choose = (choice: 'keepMine' | 'takeTheirs') => (): void =>
     void workspace.decide(entry, choice).catch((error: unknown) => setFailure(errorText(error)));

@@ -36,7 +36,7 @@ export function PendingChangeCard({ entry }: PendingChangeCardProps): ReactEleme
   const edit = entry.kind === 'remove' ? undefined : AREAS[entry.target.entity]?.edit;
 
   return (
-    <Card role="group" aria-label={label} style={styles.card}>
+    <Card role="group" aria-label={label} tabIndex={0} style={styles.card}>
       <Inline gap={space.gap}>
         <IconWell {...LOOKS[state]} />
         <Stack fill gap={2}>

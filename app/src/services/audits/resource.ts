@@ -40,7 +40,8 @@ export function withProgress<A extends HeldAudit>(workspace: Workspace, audit: A
   if (items.length === 0) return audit;
   const actions = actionsOf(workspace, audit.id);
   const progress = {
-    tally: tallyOf(items),
+    // Completing fixed the tally, whatever refused answer may still be laid over an item.
+    tally: audit.completedAt ? audit.tally : tallyOf(items),
     actionCount: actions.length,
     verifiedCount: actions.filter((action) => action.status === 'verified').length,
   };

@@ -76,7 +76,9 @@ export function useRecordSync(id: Id | undefined): RecordSync {
 /** A record's mark. Online, a change is gone in a moment, and marking it would only make its row flicker. */
 export function useRecordMark(id: Id | undefined): 'parked' | 'waiting' | null {
   const { waiting, parked } = useRecordSync(id);
-  const isStalled = useAppState(({ link, queue }) => waiting && (!link.online || queue.parked > 0));
+  const isStalled = useAppState(
+    ({ link, queue }) => waiting && (!link.online || link.retrying || queue.parked > 0),
+  );
   const hasConflict = useConflict().entry !== undefined;
   if (parked.length > 0) return 'parked';
   return waiting && (isStalled || hasConflict) ? 'waiting' : null;
