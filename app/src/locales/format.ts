@@ -1,4 +1,4 @@
-import { localDay, toInstant, type Day, type Instant } from '@hqms/domain/calendar';
+import { localDay, type Day, type Instant } from '@hqms/domain/calendar';
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -47,7 +47,7 @@ export function createFormat(language: Language, timeZone: string): Format {
   const numbers = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
 
   function day(value: Day): string {
-    const thisYear = localDay(toInstant(Date.now()), timeZone).slice(0, 4);
+    const thisYear = String(new Date().getFullYear());
     return write(dateOfDay(value), value.startsWith(thisYear) ? 'd MMM' : 'd MMM yyyy');
   }
   const dayOf = (instant: Instant): string => day(localDay(instant, timeZone));
