@@ -28,7 +28,15 @@ export const paperTheme: MD3Theme = {
     inverseOnSurface: colors.onPrimary,
     inversePrimary: colors.glow,
     backdrop: colors.scrim,
+    elevation: { ...MD3LightTheme.colors.elevation, level3: colors.card },
   },
+};
+
+/** The calendar fades its month's name and writes its days small, so it gets darker, larger text. */
+export const calendarTheme: MD3Theme = {
+  ...paperTheme,
+  colors: { ...paperTheme.colors, onSurfaceVariant: colors.text },
+  fonts: { ...paperTheme.fonts, bodySmall: { ...paperTheme.fonts.bodySmall, fontSize: 15, lineHeight: 20 } },
 };
 
 export const navigationTheme: Theme = {

@@ -3,9 +3,11 @@ import type { Day } from '@hqms/domain/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Calendar, enGB, es, registerTranslation } from 'react-native-paper-dates';
 import { dateOfDay, dayOfDate, useLanguage } from '../../locales';
 import { useToday } from '../../services/core';
+import { calendarTheme } from '../../theme/libraries';
 import { Button } from '../controls/Button';
 import { Sheet } from '../dialogs/Sheet';
 import { TextField } from './TextField';
@@ -62,17 +64,19 @@ export function DayPicker({ title, value, min, max, onChange, onClose }: DayPick
         onSubmit={chooseTyped}
       />
       <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={language}
-          startWeekOnMonday
-          date={value ? dateOfDay(value) : undefined}
-          validRange={{
-            startDate: min ? dateOfDay(min) : undefined,
-            endDate: max ? dateOfDay(max) : undefined,
-          }}
-          onChange={({ date }) => date && choose(dayOfDate(date))}
-        />
+        <ThemeProvider theme={calendarTheme}>
+          <Calendar
+            mode="single"
+            locale={language}
+            startWeekOnMonday
+            date={value ? dateOfDay(value) : undefined}
+            validRange={{
+              startDate: min ? dateOfDay(min) : undefined,
+              endDate: max ? dateOfDay(max) : undefined,
+            }}
+            onChange={({ date }) => date && choose(dayOfDate(date))}
+          />
+        </ThemeProvider>
       </View>
     </Sheet>
   );

@@ -31,7 +31,7 @@ export function Photo({ photo, size, label = '', style }: PhotoProps): ReactElem
         // Held in memory only, so that no copy outlives the sign-in.
         <Image
           source={uri}
-          alt={label}
+          accessibilityLabel={label}
           cachePolicy="memory"
           contentFit={isThumb ? 'cover' : 'contain'}
           style={StyleSheet.absoluteFill}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,30 @@ import { confirm, ConfirmHost } from '../dialogs/confirm';
 import { FULL_WINDOW } from '../dialogs/Sheet';
 import { Photo, type PhotoRef } from './Photo';
 
+const ZOOM = 2.5;
+
+/** Only iOS pinches a scroll view, so the small print on a page also has a button that enlarges it. */
+function ZoomedPhoto({ photo, label, zoom }: { photo: PhotoRef; label: string; zoom: number }): ReactElement {
+  const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
+  return (
+    <ScrollView
+      maximumZoomScale={4}
+      tabIndex={0}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+      style={styles.fill}
+    >
+      <ScrollView horizontal tabIndex={0}>
+        <Photo
+          photo={photo}
+          size="full"
+          label={label}
+          style={{ width: width * zoom, height: height * zoom }}
+        />
+      </ScrollView>
+    </ScrollView>
+  );
+}
+
 interface PhotoViewerProps {
   photos: readonly PhotoRef[];
   index: number;
@@ -20,6 +44,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({ photos, index, onShow, onRemove }: PhotoViewerProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [isZoomed, setZoomed] = useState(false);
   const photo = photos[index];
   if (!photo) return null;
   const title = t('common.photos.open', { number: index + 1, total: photos.length });
@@ -36,18 +61,23 @@ export function PhotoViewer({ photos, index, onShow, onRemove }: PhotoViewerProp
       <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Inline spread style={styles.bar}>
           <IconButton icon="close" label={t('common.close')} onPress={() => onShow(null)} />
-          {onRemove && (
+          <Inline>
             <IconButton
-              icon="trash"
-              label={t('common.photos.remove')}
-              variant="danger"
-              onPress={() => void remove(photo)}
+              icon={isZoomed ? 'minus' : 'search'}
+              label={t(isZoomed ? 'common.photos.zoomOut' : 'common.photos.zoomIn')}
+              onPress={() => setZoomed(!isZoomed)}
             />
-          )}
+            {onRemove && (
+              <IconButton
+                icon="trash"
+                label={t('common.photos.remove')}
+                variant="danger"
+                onPress={() => void remove(photo)}
+              />
+            )}
+          </Inline>{' '}
         </Inline>
-        <ScrollView key={index} maximumZoomScale={4} contentContainerStyle={styles.fill}>
-          <Photo photo={photo} size="full" label={title} style={styles.fill} />
-        </ScrollView>
+        <ZoomedPhoto key={index} photo={photo} label={title} zoom={isZoomed ? ZOOM : 1} />
         <Inline gap={space.gutter} style={[styles.bar, styles.paging]}>
           <IconButton
             icon="back"

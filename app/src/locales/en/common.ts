@@ -82,7 +82,8 @@ export const common = {
   },
   photos: {
     add: 'Add photo',
-    take: 'Take a photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
     pick: 'Choose from library',
     open: 'Photo {{number}} of {{total}}',
     remove: 'Remove photo',

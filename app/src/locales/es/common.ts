@@ -84,7 +84,8 @@ export const common: typeof english = {
   },
   photos: {
     add: 'Añadir foto',
-    take: 'Hacer una foto',
+    zoomIn: 'Ampliar',
+    zoomOut: 'Reducir',
     pick: 'Elegir de la galería',
     open: 'Foto {{number}} de {{total}}',
     remove: 'Quitar la foto',
