@@ -77,6 +77,8 @@ export function TextField(props: TextFieldProps): ReactElement {
         <TextInput
           {...input}
           dense
+          // A browser's field starts two lines tall. On a device this would be its greatest height.
+          numberOfLines={input.multiline && Platform.OS === 'web' ? 1 : undefined}
           aria-label={label}
           aria-invalid={error !== undefined}
           accessibilityHint={error ?? hint}

@@ -78,7 +78,7 @@ export const round = {
     ready: 'Ready to complete',
     blocked: 'Cannot complete yet: {{reasons}}',
     title: 'Complete this audit?',
-    freezes: 'Completing fixes the answers, notes, photos and score.',
+    freezes: 'Completing locks the answers, notes, photos and score.',
     actions_one: '{{count}} corrective action',
     actions_other: '{{count}} corrective actions',
     conclusion: 'Conclusion',

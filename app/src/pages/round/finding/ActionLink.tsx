@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   link: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 280,
+    flexBasis: 230,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

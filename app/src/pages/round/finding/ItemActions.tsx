@@ -2,9 +2,10 @@ import type { AuditItem } from '@hqms/domain/audits';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components';
+import { IconButton } from '../../../components';
 import { useActionsOf } from '../../../services/audits';
 import { useDraft } from '../../../services/core';
+import { radius } from '../../../theme';
 import { useRound } from '../state/context';
 import { ActionForm, actionDraftKey } from './ActionForm';
 import { ActionLink, LINK_HEIGHT } from './ActionLink';
@@ -32,11 +33,9 @@ export function ItemActions({ item, children }: ItemActionsProps): ReactElement 
             <ActionLink key={action.id} action={action} />
           ))}
           {mayAdd && !showsForm && (
-            <Button
+            <IconButton
               label={t('round.action.another')}
               icon="add"
-              variant="secondary"
-              compact
               onPress={() => setAdding(true)}
               style={styles.another}
             />
@@ -48,4 +47,6 @@ export function ItemActions({ item, children }: ItemActionsProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ another: { minHeight: LINK_HEIGHT } });
+const styles = StyleSheet.create({
+  another: { width: LINK_HEIGHT, height: LINK_HEIGHT, borderRadius: radius.field },
+});

@@ -21,12 +21,11 @@ export function ItemDetails({ item }: ItemDetailsProps): ReactElement {
   const { controller, isLive, isRoomy } = useRound();
   const writes = useAuditWrites();
   const isFinding = item.result === 'nonCompliant';
-  const Remarks = isRoomy ? Inline : Stack;
   return (
     <Stack gap={10} style={styles.details}>
       <Reference item={item} />
       {isLive ? (
-        <Remarks gap={space.sm} style={isRoomy && styles.remarks}>
+        <Stack gap={space.sm} style={isRoomy && styles.remarks}>
           <NoteField item={item} style={isRoomy && styles.note} />
           {isFinding && (
             <ChoiceField
@@ -38,7 +37,7 @@ export function ItemDetails({ item }: ItemDetailsProps): ReactElement {
               style={isRoomy && styles.grades}
             />
           )}
-        </Remarks>
+        </Stack>
       ) : (
         <Inline>
           {isFinding && <Pill tone="warning" label={t(`round.grades.${item.grade}`)} />}
@@ -60,7 +59,7 @@ export function ItemDetails({ item }: ItemDetailsProps): ReactElement {
 
 const styles = StyleSheet.create({
   details: { paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
-  remarks: { alignItems: 'flex-start' },
+  remarks: { flexDirection: 'row', alignItems: 'flex-start' },
   note: { flex: 1 },
   grades: { paddingTop: 2 },
 });

@@ -3,7 +3,7 @@ import type { Id } from '@hqms/domain/records';
 import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OnCardContext } from '../../../components';
+import { OnCardContext, Text } from '../../../components';
 import { ParkedNotice } from '../../../components/sync/ParkedNotice';
 import { useActionsOf, useAuditItem } from '../../../services/audits';
 import { colors, radius, space, tones } from '../../../theme';
@@ -12,6 +12,7 @@ import { useRound, useView } from '../state/context';
 import { Answers } from './Answers';
 import { DetailsToggle } from './DetailsToggle';
 import { Question } from './Question';
+import { Remarks } from './Remarks';
 import { ResultPill } from './ResultPill';
 
 /** The list reuses rows, so a row keeps no state of its own. */
@@ -51,7 +52,7 @@ function Row({ item }: { item: AuditItem }): ReactElement {
     [controller, id, question, version],
   );
 
-  const asked = <Question item={item} blocker={blocker} isOpen={isOpen} />;
+  const asked = <Question item={item} />;
   const toggle = <DetailsToggle id={id} isOpen={isOpen} isTabStop={isTabStop} />;
   const answers = isLive ? (
     <View style={isRoomy ? styles.beside : styles.line}>
@@ -85,14 +86,19 @@ function Row({ item }: { item: AuditItem }): ReactElement {
         <ParkedNotice id={id} />
         <Details item={item} isOpen={isOpen} />
       </OnCardContext>
+      {blocker !== null && (
+        <Text variant="small" style={styles.flag}>
+          {blocker}
+        </Text>
+      )}
     </View>
   );
 }
 
 /** Opens just after the answer is painted. A reused row, which was shut for another item, opens at once. */
-function Details({ item, isOpen }: { item: AuditItem; isOpen: boolean }): ReactElement | null {
+function Details({ item, isOpen }: { item: AuditItem; isOpen: boolean }): ReactElement {
   const shutFor = useDeferredValue(isOpen ? null : item.id);
-  return isOpen && shutFor !== item.id ? <ItemDetails key={item.id} item={item} /> : null;
+  return isOpen && shutFor !== item.id ? <ItemDetails key={item.id} item={item} /> : <Remarks item={item} />;
 }
 
 const BORDER = 2;
@@ -111,6 +117,17 @@ const styles = StyleSheet.create({
     outlineColor: colors.accent,
   },
   blocking: { borderColor: tones.bad.fill },
+  // It sits on the border and takes no room, so clearing it moves nothing.
+  flag: {
+    position: 'absolute',
+    top: -9,
+    left: space.gap,
+    overflow: 'hidden',
+    paddingHorizontal: space.sm,
+    borderRadius: space.sm,
+    color: colors.onPrimary,
+    backgroundColor: tones.bad.fill,
+  },
   marked: { borderColor: colors.accent },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   beside: { flexDirection: 'row', width: 358 },

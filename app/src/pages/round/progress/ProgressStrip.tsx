@@ -86,4 +86,4 @@ function SectionPicker(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ sections: { flex: 1, minWidth: 0, alignItems: 'stretch' } });
+const styles = StyleSheet.create({ sections: { flex: 1, minWidth: 0, flexDirection: 'row' } });
