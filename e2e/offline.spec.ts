@@ -167,23 +167,28 @@ test('a note on an audit that was completed meanwhile is kept, with the reason',
   await expect(shown(page, 'Everything has been sent')).toBeVisible();
 });
 
-test('the second of three photos fails, waits with Retry, and then there are exactly three', async ({
-  page,
-  hospital,
-}) => {
-  const { id } = await hospital.startAudit(1);
-  await signIn(page, 'officer', `audits/${id}/round`);
-  let uploads = 0;
-  await page
-    .context()
-    .route('**/attachments', (route) => ([2, 3, 4].includes(++uploads) ? route.abort() : route.continue()));
-  await button(row(page, 1), 'Note and photos').click();
-  await addPhotos(page, row(page, 1), await photo(), await photo(), await photo());
+test.describe(() => {
+  // Playwright cannot fail the requests of a page that a service worker controls.
+  test.use({ serviceWorkers: 'block' });
 
-  await expect(mark(page, '1 change needs you')).toBeVisible();
-  await button(row(page, 1), /^Retry/).click();
-  await expect(mark(page, 'Up to date')).toBeVisible();
-  expect((await hospital.officer.get(`/audits/${id}`)).items[0].photoIds).toHaveLength(3);
+  test('the second of three photos fails, waits with Retry, and then there are exactly three', async ({
+    page,
+    hospital,
+  }) => {
+    const { id } = await hospital.startAudit(1);
+    await signIn(page, 'officer', `audits/${id}/round`);
+    let uploads = 0;
+    await page
+      .context()
+      .route('**/attachments', (route) => ([2, 3, 4].includes(++uploads) ? route.abort() : route.continue()));
+    await button(row(page, 1), 'Note and photos').click();
+    await addPhotos(page, row(page, 1), await photo(), await photo(), await photo());
+
+    await expect(mark(page, '1 change needs you')).toBeVisible();
+    await button(row(page, 1), /^Retry/).click();
+    await expect(mark(page, 'Up to date')).toBeVisible();
+    expect((await hospital.officer.get(`/audits/${id}`)).items[0].photoIds).toHaveLength(3);
+  });
 });
 
 test('the next user of a tablet neither sees nor sends the last one’s answer', async ({ page, hospital }) => {
@@ -254,4 +259,56 @@ test('a full disk is reported, and the answer does not show as given', async ({ 
   await expect(shown(page, /^This device is out of space/)).toBeVisible();
   await expect(choice(page, 1, 'Compliant')).not.toBeChecked();
   expect((await hospital.officer.get(`/audits/${id}`)).tally.pending).toBe(1);
+});
+
+test('after a kill, 40 answers of 60 are there and are sent', async ({ page, hospital }) => {
+  const { id } = await hospital.startAudit(60);
+  await signIn(page, 'officer', `audits/${id}/round`);
+  await expect(row(page, 1)).toBeVisible();
+  await goOffline(page);
+  for (let number = 1; number <= 40; number++) {
+    await row(page, number).evaluate((element) => element.scrollIntoView());
+    await answer(page, number, 'Compliant');
+  }
+
+  page = await killed(page);
+  await expect(shown(page, '20 items pending')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(mark(page, 'Up to date')).toBeVisible();
+  expect((await hospital.officer.get(`/audits/${id}`)).tally).toMatchObject({ compliant: 40, pending: 20 });
+});
+
+test('the second of three writes is refused, keeps its text, and is corrected with Edit', async ({
+  page,
+  hospital,
+}) => {
+  const names = async () =>
+    (await hospital.admin.get('/departments')).items.map(({ name }: { name: string }) => name);
+  await signIn(page, 'admin', 'departments');
+  await expect(shown(page, 'Ward 4')).toBeVisible();
+  await goOffline(page);
+  for (const name of ['Theatre', 'Maternity', 'Radiology']) {
+    await button(page, 'Add department').click();
+    await textbox(dialog(page), 'Name').fill(name);
+    await button(dialog(page), 'Save').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  const theirs = await hospital.admin.post('/departments', { name: 'Maternity' });
+  await page.context().setOffline(false);
+
+  await button(page, 'Review').click();
+  await expect.poll(names).toEqual(['Maternity', 'Pharmacy', 'Radiology', 'Theatre', 'Ward 4']);
+  const card = page.getByRole('group', { name: /Maternity/ });
+  await expect(card).toContainText('This is already in use.');
+  await button(card, /^Edit/).click();
+  await page
+    .getByRole('button', { name: /Maternity/ })
+    .filter({ hasText: 'Not sent' })
+    .click();
+  await textbox(dialog(page), 'Name').fill('Maternity B');
+  await button(dialog(page), 'Save').click();
+
+  await expect(mark(page, 'Up to date')).toBeVisible();
+  expect(await names()).toContain('Maternity B');
+  expect((await hospital.admin.get(`/departments/${theirs.id}`)).version).toBe(1);
 });

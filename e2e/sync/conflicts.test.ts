@@ -156,3 +156,28 @@ test('a refused Complete does not show as completed, and can be made again', asy
   expect(ben.queue).toEqual([]);
   expect((await round.onServer()).score).toBe(100);
 });
+
+test('an answer that is parked for its wording goes in once the auditor vouches for it', async ({
+  ana,
+  ben,
+  planned,
+}) => {
+  await ben.audits.start(planned.audit(ben));
+  await ben.audits.answer(planned.item(ben, 0), 'compliant');
+  const questions = planned
+    .audit(ana)
+    .questions!.map((one) => ({ ...one, question: `${one.question}, reworded` }));
+  await ana.audits.start(await ana.audits.edit(planned.audit(ana), { questions }));
+  await ana.push();
+  await ben.push();
+  const [parked] = ben.queue;
+  expect(parked).toMatchObject({ state: 'parked', error: { params: { question: 'Question 1, reworded' } } });
+
+  // The sender is woken by the store, and must by then find the entry ready.
+  const ready: unknown[] = [];
+  ben.runtime.store.subscribe(() => ready.push(ben.workspace.outbox.next?.state));
+  await ben.workspace.decide(parked!, 'retry', { seenQuestion: 'Question 1, reworded' });
+  expect(ready.at(-1)).toBe('waiting');
+  await ben.push();
+  expect((await planned.onServer()).items[0]!.result).toBe('compliant');
+});

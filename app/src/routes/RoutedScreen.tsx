@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessDenied, Screen } from '../components';
 import { PlacementContext, useCanOpen, type RouteName, type RouteParams } from '../navigation';
+import { ShownContext } from '../services/core';
 import { CrashBoundary } from './CrashBoundary';
 import { ROUTES } from './registry';
 
@@ -11,6 +13,7 @@ export function RoutedScreen({ route, navigation }: NativeStackScreenProps<Route
   const { t } = useTranslation();
   const name = route.name as RouteName;
   const isAllowed = useCanOpen()(name);
+  const isFocused = useIsFocused();
   const definition = ROUTES.get(name);
   const [isFirst] = useState(() => navigation.getState().routes[0]?.key === route.key);
   const placement = useMemo(
@@ -22,15 +25,17 @@ export function RoutedScreen({ route, navigation }: NativeStackScreenProps<Route
 
   return (
     <PlacementContext value={placement}>
-      <CrashBoundary key={isFirst ? undefined : id}>
-        {isAllowed && definition ? (
-          <definition.component />
-        ) : (
-          <Screen title={t('common.appName')}>
-            <AccessDenied />
-          </Screen>
-        )}
-      </CrashBoundary>
+      <ShownContext value={isFocused}>
+        <CrashBoundary key={isFirst ? undefined : id}>
+          {isAllowed && definition ? (
+            <definition.component />
+          ) : (
+            <Screen title={t('common.appName')}>
+              <AccessDenied />
+            </Screen>
+          )}
+        </CrashBoundary>
+      </ShownContext>
     </PlacementContext>
   );
 }

@@ -13,6 +13,8 @@ interface StoredEntry {
 
 const readEntry = ({ format, entry }: StoredEntry): QueueEntry[] => (format === QUEUE_FORMAT ? [entry] : []);
 
+const bySeq = (a: QueueEntry, b: QueueEntry): number => a.seq - b.seq;
+
 /** The queue: on disk, in the store, and laid over the records. Every change reaches the disk first. */
 export class Outbox {
   private schedule = new Schedule([]);
@@ -29,7 +31,7 @@ export class Outbox {
 
   async load(): Promise<void> {
     const rows = await this.journal.load<StoredEntry>(this.prefix);
-    const entries = rows.flatMap(([, row]) => readEntry(row)).sort((a, b) => a.seq - b.seq);
+    const entries = rows.flatMap(([, row]) => readEntry(row)).sort(bySeq);
     this.lastSeq = rows.reduce((last, [seq]) => Math.max(last, Number(seq)), 0);
     this.store.dispatch(queueSlice.actions.loaded(entries));
     this.store.dispatch(linkSlice.actions.changed({ unreadable: rows.length - entries.length }));
@@ -92,13 +94,14 @@ export class Outbox {
       ...saved.map((entry) => this.rowOf(entry)),
       ...removed.map(({ seq }) => [this.prefix + seq, null] as const),
     ]);
-    for (const { seq } of [...saved, ...removed]) this.hide(seq);
+    const replaced = new Set([...saved, ...removed].map(({ seq }) => seq));
+    for (const seq of replaced) this.hide(seq);
+    for (const entry of saved) this.show(entry);
+    // Before the store moves, since whoever listens to it asks what to send next.
+    const entries = [...this.entries.filter(({ seq }) => !replaced.has(seq)), ...saved].sort(bySeq);
+    this.schedule = new Schedule(entries);
     for (const { seq } of removed) this.store.dispatch(queueSlice.actions.removed(seq));
-    for (const entry of saved) {
-      this.show(entry);
-      this.store.dispatch(queueSlice.actions.saved(entry));
-    }
-    this.schedule = new Schedule(this.entries);
+    for (const entry of saved) this.store.dispatch(queueSlice.actions.saved(entry));
     this.topics.touch(STOPPAGES);
   }
 

@@ -9,6 +9,7 @@ import {
   type Change,
   type LinkState,
   type QueueEntry,
+  type Values,
 } from '../redux';
 import { Cache } from './cache';
 import { Chains } from './chains';
@@ -28,6 +29,8 @@ import { Topics } from './topics';
 import { takingTurns } from './turns';
 
 export type Member = Me & { membership: Membership; organisation: Organisation };
+
+export type Choice = 'keepMine' | 'takeTheirs' | 'retry' | 'discard';
 
 interface Facts {
   format: number;
@@ -144,8 +147,8 @@ export class Workspace implements Parts {
     });
   }
 
-  /** Does nothing if the entry has moved on since the user saw it. */
-  decide(seen: QueueEntry, choice: 'keepMine' | 'takeTheirs' | 'retry' | 'discard'): Promise<void> {
+  /** Does nothing if the entry has moved on since the user saw it. A retry may add `amendments` to the body. */
+  decide(seen: QueueEntry, choice: Choice, amendments?: Values): Promise<void> {
     return this.inTurn(async () => {
       const entry = this.outbox.at(seen.seq);
       if (entry?.id !== seen.id) return;
@@ -153,7 +156,9 @@ export class Workspace implements Parts {
         if (choice === 'keepMine') await keepMine(this, entry);
         if (choice === 'takeTheirs') await takeTheirs(this, entry);
       } else if (entry.state === 'parked' && choice === 'retry') {
-        await this.outbox.revise([{ ...entry, state: 'waiting', error: null }]);
+        // Unamended, it keeps its key: an upload that was given up on may have arrived.
+        const request = amendments && { id: this.newId(), body: { ...entry.body, ...amendments } };
+        await this.outbox.revise([{ ...entry, ...request, state: 'waiting', error: null }]);
       } else if (choice === 'discard' && (entry.state === 'parked' || this.outbox.isHeld(entry))) {
         await discard(this, entry);
       }

@@ -30,6 +30,10 @@ export function ParkedActions({ entry, onEdit }: ParkedActionsProps): ReactEleme
   const attempt = useAttempt();
   const change = useLabelText()(entry);
   const isParked = entry.state === 'parked';
+  // The reason beside the button gives the new wording, so the auditor can vouch for their answer to it.
+  const reworded =
+    entry.error?.code === 'wordingChanged' ? { seenQuestion: entry.error.params?.question } : undefined;
+  const retry = t(reworded ? 'sync.pending.stillHolds' : 'common.retry');
 
   async function discard(): Promise<void> {
     const count = dependantsOf(workspace, entry);
@@ -47,11 +51,11 @@ export function ParkedActions({ entry, onEdit }: ParkedActionsProps): ReactEleme
     <>
       {isParked && (
         <Button
-          label={t('common.retry')}
-          aria-label={t('sync.pending.retryOne', { change })}
+          label={retry}
+          aria-label={`${retry}: ${change}`}
           icon="refresh"
           compact
-          onPress={() => attempt(() => workspace.decide(entry, 'retry'))}
+          onPress={() => attempt(() => workspace.decide(entry, 'retry', reworded))}
         />
       )}
       {isParked && onEdit && (

@@ -70,7 +70,7 @@ export const sync = {
       'The server cannot be reached. These changes are safe on this device, and are sent when it can be.',
     uploadFailed: 'The photo could not be uploaded.',
     choose: 'Choose',
-    retryOne: 'Retry: {{change}}',
+    stillHolds: 'It still holds',
     editOne: 'Edit: {{change}}',
     discardOne: 'Discard: {{change}}',
     discardTitle: 'Discard this change?',

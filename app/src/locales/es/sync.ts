@@ -73,7 +73,7 @@ export const sync: typeof english = {
       'No se puede contactar con el servidor. Estos cambios están a salvo en el dispositivo y se enviarán en cuanto se pueda.',
     uploadFailed: 'No se pudo subir la foto.',
     choose: 'Elegir',
-    retryOne: 'Reintentar: {{change}}',
+    stillHolds: 'Sigue siendo válido',
     editOne: 'Editar: {{change}}',
     discardOne: 'Descartar: {{change}}',
     discardTitle: '¿Descartar este cambio?',

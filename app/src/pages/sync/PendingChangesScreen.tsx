@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/base/Notice';
-import { IconButton } from '../../components/controls/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { RecordList } from '../../components/lists/RecordList';
 import { useFormat } from '../../components/useFormat';
@@ -28,7 +27,7 @@ export function PendingChangesScreen(): ReactElement {
           ? t('sync.pending.lastSync', { when: format.instant(lastSyncAt) })
           : t('sync.pending.neverSynced')
       }
-      actions={<IconButton icon="refresh" label={t('sync.pending.syncNow')} onPress={syncNow} />}
+      mainAction={{ icon: 'refresh', label: t('sync.pending.syncNow'), onPress: syncNow }}
       scroll={false}
       narrow
     >

@@ -12,6 +12,11 @@ export interface Data {
 
 export const DataContext = createContext<Data | null>(null);
 
+/** False under a screen that is covered, which then neither redraws nor refetches until it shows again. */
+export const ShownContext = createContext(true);
+
+export const useIsShown = (): boolean => useContext(ShownContext);
+
 export const useAppState = useSelector.withTypes<AppState>();
 
 export function useData(): Data {
@@ -40,12 +45,15 @@ export function useDerived<T>(
 ): T {
   const workspace = useWorkspace();
   const names = topics.join(' ');
+  const isShown = useIsShown();
   const subscribe = useCallback(
     (listener: () => void) => {
-      const stops = names.split(' ').map((topic) => workspace.topics.subscribe(topic, listener));
+      const stops = (isShown ? names.split(' ') : []).map((topic) =>
+        workspace.topics.subscribe(topic, listener),
+      );
       return () => stops.forEach((stop) => stop());
     },
-    [workspace, names],
+    [workspace, names, isShown],
   );
   const revision = useSyncExternalStore(subscribe, () =>
     topics.reduce((sum, topic) => sum + workspace.topics.revision(topic), 0),

@@ -2,7 +2,7 @@ export { Failure, isRefusal, isUnreachable } from '../../api';
 export type { FilePart } from '../../device/contracts';
 export type { QueueEntry, SessionPhase } from '../../redux';
 export { editedFields, mineIn, theirsIn, type Workspace } from '../../sync';
-export { useData, useDerived, useService, useWorkspace } from './context';
+export { ShownContext, useData, useDerived, useService, useWorkspace } from './context';
 export * from './directory';
 export * from './errors';
 export * from './hooks';

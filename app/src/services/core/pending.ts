@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { entriesOf, linkSlice, type LinkState, type QueueEntry } from '../../redux';
 import { queueTopic, STOPPAGES, withDependants, type Workspace } from '../../sync';
-import { useAppState, useDerived, useWorkspace } from './context';
+import { useAppState, useDerived, useIsShown, useWorkspace } from './context';
 
 export interface SyncStatus extends LinkState {
   /** Every change that has not reached the server, parked ones included. */
@@ -18,7 +18,8 @@ export function useLink(): Omit<SyncStatus, 'pending'> {
 }
 
 export function useSyncStatus(): SyncStatus {
-  return { ...useLink(), pending: useAppState(({ queue }) => queue.count) };
+  const isShown = useIsShown();
+  return { ...useLink(), pending: useAppState(({ queue }) => (isShown ? queue.count : 0)) };
 }
 
 export function usePendingChanges(): QueueEntry[] {

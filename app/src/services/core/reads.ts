@@ -4,7 +4,7 @@ import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { Failure, isRefusal, isUnreachable } from '../../api';
 import { childrenTopic, recordTopic } from '../../sync';
-import { useDerived, useWorkspace } from './context';
+import { useDerived, useIsShown, useWorkspace } from './context';
 import { composeCount, composeList, wholeRead } from './lists';
 import type { Kind, Resource } from './resource';
 import { useIsOnline, VIEWPOINT } from './session';
@@ -73,7 +73,10 @@ export function useRecord<T extends Stored>(
 ): Read<T> {
   const { reads } = useWorkspace();
   const enabled = Boolean(id);
-  const query = useQuery({ ...reads.record(kind.entity, id ?? ''), enabled }, reads.queries);
+  const query = useQuery(
+    { ...reads.record(kind.entity, id ?? ''), enabled, subscribed: useIsShown() },
+    reads.queries,
+  );
   const held = useHeld(kind, id);
   const data = held && isWhole(held) ? held : undefined;
   const state = useReadState(query, data !== undefined, enabled);
@@ -108,6 +111,7 @@ export function useList<T extends Stored, F extends object>(
       initialPageParam: '',
       getNextPageParam: (page) => page.value.nextCursor,
       enabled,
+      subscribed: useIsShown(),
     },
     reads.queries,
   );
@@ -139,7 +143,10 @@ export function useAll<T extends Stored, F extends object>(
   { enabled = true }: Pick<ListOptions, 'enabled'> = {},
 ): ReadState & { items: T[] } {
   const workspace = useWorkspace();
-  const query = useQuery({ ...wholeRead(workspace, resource, filter), enabled }, workspace.reads.queries);
+  const query = useQuery(
+    { ...wholeRead(workspace, resource, filter), enabled, subscribed: useIsShown() },
+    workspace.reads.queries,
+  );
   const answer = query.data;
   const items = useDerived(
     [resource.entity, VIEWPOINT],
@@ -162,7 +169,7 @@ export function useCount<T extends Stored, F extends object>(
   const { enabled = true } = options;
   const q = options.q?.trim() || undefined;
   const read = reads.of<{ count: number }>(`${resource.path}/count`, { ...filter, q });
-  const answer = useQuery({ ...read, enabled }, reads.queries).data;
+  const answer = useQuery({ ...read, enabled, subscribed: useIsShown() }, reads.queries).data;
   const isKnown = (!useIsOnline() || answer !== undefined) && enabled;
   return useDerived(
     [resource.entity, VIEWPOINT],
@@ -174,7 +181,7 @@ export function useCount<T extends Stored, F extends object>(
 /** Any other GET, cached for offline use. It shows the server's figures, without the queue. */
 export function useGet<T>(path: string, params: object = {}, { enabled = true } = {}): Read<T> {
   const { reads } = useWorkspace();
-  const query = useQuery({ ...reads.of<T>(path, params), enabled }, reads.queries);
+  const query = useQuery({ ...reads.of<T>(path, params), enabled, subscribed: useIsShown() }, reads.queries);
   const data = isRefusal(query.error, 'forbidden', 'notFound') ? undefined : query.data?.value;
   return { ...useReadState(query, data !== undefined, enabled), data };
 }
