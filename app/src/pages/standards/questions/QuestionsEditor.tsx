@@ -2,8 +2,8 @@ import { LIMITS } from '@hqms/domain/records';
 import type { Clause, Question, Standard } from '@hqms/domain/standards';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Card, Inline, Notice } from '../../../components';
+import { Button, Card, Notice } from '../../../components';
+import { ButtonRow } from '../parts/ButtonRow';
 import { questionEntries } from '../parts/entries';
 import { EntryList } from '../parts/EntryList';
 import { useListEditing } from '../parts/useListEditing';
@@ -68,7 +68,7 @@ export function QuestionsEditor({
           <>
             {header}
             <Card title={t('standards.questions.count', { count: questions.length })}>
-              <Inline wrap style={styles.buttons}>
+              <ButtonRow>
                 <Button
                   label={t('standards.questions.add')}
                   icon="add"
@@ -83,7 +83,7 @@ export function QuestionsEditor({
                   disabledReason={whyNoClauses()}
                   onPress={() => setPicking(true)}
                 />
-              </Inline>
+              </ButtonRow>
               {error !== undefined && <Notice tone="bad" message={error} />}
             </Card>
           </>
@@ -101,5 +101,3 @@ export function QuestionsEditor({
     </>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { alignItems: 'flex-start' } });
