@@ -312,3 +312,14 @@ test('the second of three writes is refused, keeps its text, and is corrected wi
   expect(await names()).toContain('Maternity B');
   expect((await hospital.admin.get(`/departments/${theirs.id}`)).version).toBe(1);
 });
+
+test('over plain HTTP, where there are no locks, the newest tab takes over', async ({ page }) => {
+  await page.context().addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'locks'));
+  await signIn(page, 'officer', 'pending-changes');
+  const other = await page.context().newPage();
+  await other.goto(page.url());
+  await expect(shown(other, 'Everything has been sent')).toBeVisible();
+
+  await button(page, 'Use this tab').click();
+  await expect(shown(other, 'Open in another tab')).toBeVisible();
+});

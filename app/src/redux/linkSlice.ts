@@ -6,8 +6,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export interface LinkState {
   /** Whether our server answered the last request. */
   online: boolean;
-  /** The last try at sending failed, and another is due. */
-  retrying: boolean;
+  /** Sending is taking more than a moment, or has failed and will be tried again. */
+  stalled: boolean;
   lastSyncAt: Instant | null;
   storageFull: boolean;
   /** Stored changes in a format that this version of the app cannot read. They are left as they are. */
@@ -18,7 +18,7 @@ export interface LinkState {
 
 export const initialLink: LinkState = {
   online: true,
-  retrying: false,
+  stalled: false,
   lastSyncAt: null,
   storageFull: false,
   unreadable: 0,

@@ -25,7 +25,7 @@ test('a failing send backs off to about twice a minute, and never gives up', asy
   await vi.advanceTimersByTimeAsync(600_000);
   expect(drain.mock.calls.length).toBeGreaterThanOrEqual(19);
   expect(drain.mock.calls.length).toBeLessThanOrEqual(27);
-  expect(store.getState().link.retrying).toBe(true);
+  expect(store.getState().link.stalled).toBe(true);
 });
 
 test('any request that gets through ends the wait', async () => {
@@ -49,4 +49,15 @@ test('an app in the background sends but does not poll, and a stopped one leaves
   expect(poll).not.toHaveBeenCalled();
   pacer.stop();
   expect(vi.getTimerCount()).toBe(0);
+});
+
+test('a request that hangs is shown as such long before it times out', async () => {
+  const { pacer, drain, store } = paced();
+  drain.mockResolvedValueOnce('done').mockReturnValue(new Promise(() => {}));
+  await vi.advanceTimersByTimeAsync(0);
+  pacer.wake();
+  await vi.advanceTimersByTimeAsync(500);
+  expect(store.getState().link.stalled).toBe(false);
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(store.getState().link.stalled).toBe(true);
 });

@@ -1,6 +1,9 @@
 import { linkSlice } from '../redux';
 import type { Workspace } from './workspace';
 
+/** Lets the tap that made a change be drawn before its request starts. */
+const AFTER_PAINT_MS = 60;
+const SLOW_MS = 1000;
 const POLL_MS = 8000;
 /** A pause in the user's work, after which the figures that only the server knows are read again. */
 const SETTLE_MS = 1200;
@@ -26,7 +29,7 @@ export class Pacer {
   private polling = false;
   private pollAgain = false;
   private failures = 0;
-  private retryTimer: Timer;
+  private sendTimer: Timer;
   private pollTimer: Timer;
   private prefetching = false;
   private isSetStale = true;
@@ -42,7 +45,7 @@ export class Pacer {
       const { queue, link } = last;
       last = workspace.store.getState();
       if (last.link.online && !link.online) this.reconnected();
-      else if (last.queue !== queue && !this.retryTimer) void this.send();
+      else if (last.queue !== queue && !this.sending && !this.sendTimer) this.sendIn(AFTER_PAINT_MS);
     });
     this.wake();
   }
@@ -58,7 +61,7 @@ export class Pacer {
   stop(): void {
     this.stopped = true;
     this.unsubscribe();
-    clearTimeout(this.retryTimer);
+    clearTimeout(this.sendTimer);
     clearTimeout(this.pollTimer);
   }
 
@@ -70,28 +73,37 @@ export class Pacer {
 
   private async send(): Promise<void> {
     if (this.sending || this.stopped || this.workspace.outbox.next?.state !== 'waiting') return;
-    clearTimeout(this.retryTimer);
-    this.retryTimer = undefined;
+    clearTimeout(this.sendTimer);
+    this.sendTimer = undefined;
     this.sending = true;
+    const slow = setTimeout(() => this.reportStalled(true), SLOW_MS);
     const halt = await this.workspace.sender.drain();
+    clearTimeout(slow);
     this.sending = false;
     if (this.stopped) return;
-    this.workspace.store.dispatch(linkSlice.actions.changed({ retrying: halt === 'retryLater' }));
+    this.reportStalled(halt === 'retryLater');
 
     if (halt === 'retryLater') {
       // The jitter keeps a ward's tablets from all returning in the same second.
       const wait =
         Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++) * (0.75 + Math.random() / 4);
-      this.retryTimer = setTimeout(() => {
-        this.retryTimer = undefined;
-        void this.send();
-      }, wait);
-      return;
+      return this.sendIn(wait);
     }
     this.failures = 0;
     if (this.polling) this.pollAgain = true;
     else this.pollIn(SETTLE_MS);
     void this.send();
+  }
+
+  private reportStalled(stalled: boolean): void {
+    if (!this.stopped) this.workspace.store.dispatch(linkSlice.actions.changed({ stalled }));
+  }
+
+  private sendIn(wait: number): void {
+    this.sendTimer = setTimeout(() => {
+      this.sendTimer = undefined;
+      void this.send();
+    }, wait);
   }
 
   private pollIn(wait: number): void {

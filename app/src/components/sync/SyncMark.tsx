@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '../../navigation';
@@ -18,16 +18,17 @@ interface Look {
 
 function useLook(): Look {
   const { t } = useTranslation();
-  const { online, pending, parked } = useSyncStatus();
+  const { online, stalled, pending, parked } = useSyncStatus();
   const count = parked + Number(useConflict().entry !== undefined);
   if (count > 0) return { tone: 'bad', icon: 'warning', status: t('sync.mark.attention', { count }), count };
   if (!online) {
     const status = pending > 0 ? t('sync.mark.kept', { count: pending }) : t('sync.mark.offline');
     return { tone: 'warning', icon: 'offline', status, count: pending };
   }
-  if (pending > 0)
-    return { tone: 'progress', icon: 'sync', status: t('sync.mark.sending', { count: pending }) };
-  return { tone: 'good', icon: 'tick', status: t('sync.mark.synced') };
+  const status = pending > 0 ? t('sync.mark.sending', { count: pending }) : t('sync.mark.synced');
+  // A change that is gone in a moment would only make the icon flicker.
+  const isBehind = stalled && pending > 0;
+  return isBehind ? { tone: 'progress', icon: 'sync', status } : { tone: 'good', icon: 'tick', status };
 }
 
 /** Where the user's changes stand. It opens the list of those that wait. */
@@ -47,17 +48,27 @@ function Mark(): ReactElement {
       onPress={() => navigation.navigate('PendingChanges')}
       style={styles.target}
     >
-      <View style={[styles.pill, { backgroundColor: tones[tone].wash }]}>
-        <Icon name={icon} size={16} tone={tone} />
-        {text ? (
-          <Text variant="small" tone={tone} style={styles.text}>
-            {text}
-          </Text>
-        ) : null}
-      </View>
+      <Badge tone={tone} icon={icon} text={text || undefined} />
     </Pressable>
   );
 }
+
+const Badge = memo(function Badge({
+  tone,
+  icon,
+  text,
+}: Pick<Look, 'tone' | 'icon'> & { text?: string }): ReactElement {
+  return (
+    <View style={[styles.pill, { backgroundColor: tones[tone].wash }]}>
+      <Icon name={icon} size={16} tone={tone} />
+      {text ? (
+        <Text variant="small" tone={tone} style={styles.text}>
+          {text}
+        </Text>
+      ) : null}
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   target: {

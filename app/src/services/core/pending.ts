@@ -78,7 +78,7 @@ export function useRecordSync(id: Id | undefined): RecordSync {
 export function useRecordMark(id: Id | undefined): 'parked' | 'waiting' | null {
   const { waiting, parked } = useRecordSync(id);
   const isStalled = useAppState(
-    ({ link, queue }) => waiting && (!link.online || link.retrying || queue.parked > 0),
+    ({ link, queue }) => waiting && (!link.online || link.stalled || queue.parked > 0),
   );
   const hasConflict = useConflict().entry !== undefined;
   if (parked.length > 0) return 'parked';
