@@ -1,1 +1,39 @@
-export const dashboard = {};
+export const dashboard = {
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  planAudit: 'Plan audit',
+  figures: {
+    openAudits: 'Open audits',
+    lateAudits_one: '{{count}} past its date',
+    lateAudits_other: '{{count}} past their date',
+    overdueActions: 'Overdue actions',
+    oldest_one: 'Oldest {{count}} day',
+    oldest_other: 'Oldest {{count}} days',
+    nothingLate: 'Nothing late',
+  },
+  work: {
+    title: 'My work',
+    waiting: '{{count}} waiting',
+    none: 'Nothing is waiting for you',
+    noneHint: 'Work that is given to you appears here.',
+    more: {
+      unfinished: 'All {{count}} unfinished audits',
+      due: 'All {{count}} audits to start',
+      readyToClose: 'All {{count}} audits ready to close',
+      upcoming: 'All {{count}} coming audits',
+      owed: 'All {{count}} actions that you owe',
+      toVerify: 'All {{count}} actions to verify',
+    },
+    tomorrow: 'Tomorrow',
+    readyToClose: 'Ready to close',
+    allVerified: 'All actions verified',
+    noActions: 'No actions were needed',
+  },
+  start: {
+    title: 'Nothing yet',
+    hint: 'Your figures and your work will appear here.',
+    departments: 'Add departments',
+    standard: 'Add a standard',
+    people: 'Invite people',
+    audit: 'Plan the first audit',
+  },
+};

@@ -1,0 +1,63 @@
+import { mayListAudits } from '@hqms/domain/audits';
+import { isAdmin } from '@hqms/domain/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, EmptyState, type ButtonProps } from '../../components';
+import { useAppNavigation, useCanOpen } from '../../navigation';
+import { useActionCount } from '../../services/actions';
+import { useAuditCount } from '../../services/audits';
+import { useActor, useDepartments, useIsOnline, usePeople } from '../../services/core';
+
+/** True once the server has said that this user can see no record at all. */
+export function useHasNothing(): boolean {
+  const seesAudits = mayListAudits(useActor());
+  const audits = useAuditCount({}, { enabled: seesAudits });
+  const counts = [seesAudits ? audits : 0, useActionCount({})];
+  return useIsOnline() && counts.every((count) => count === 0);
+}
+
+/** The first things to create, in the order in which they are needed. */
+export function NothingYet(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canOpen = useCanOpen();
+  const setsUp = isAdmin(useActor());
+  const hasDepartments = useDepartments().active.length > 0;
+  const isAlone = usePeople().active.length < 2;
+
+  const steps: (ButtonProps | false)[] = [
+    setsUp &&
+      !hasDepartments && {
+        label: t('dashboard.start.departments'),
+        icon: 'department',
+        onPress: () => navigation.navigate('Departments'),
+      },
+    setsUp && {
+      label: t('dashboard.start.standard'),
+      icon: 'standard',
+      onPress: () => navigation.navigate('Standards'),
+    },
+    canOpen('AuditEditor') && {
+      label: t('dashboard.start.audit'),
+      icon: 'audit',
+      onPress: () => navigation.navigate('AuditEditor'),
+    },
+    setsUp &&
+      isAlone && {
+        label: t('dashboard.start.people'),
+        icon: 'people',
+        onPress: () => navigation.navigate('InviteUser'),
+      },
+  ];
+  const offered = steps.filter((step) => step !== false);
+
+  return (
+    <Card>
+      <EmptyState icon="dashboard" title={t('dashboard.start.title')} hint={t('dashboard.start.hint')}>
+        {offered.map((step, index) => (
+          <Button key={step.label} {...step} variant={index === 0 ? 'primary' : 'secondary'} />
+        ))}
+      </EmptyState>
+    </Card>
+  );
+}

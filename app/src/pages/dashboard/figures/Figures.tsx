@@ -1,0 +1,18 @@
+import { mayListAudits } from '@hqms/domain/audits';
+import type { ReactElement } from 'react';
+import { Inline } from '../../../components';
+import { useActor } from '../../../services/core';
+import { space } from '../../../theme';
+import { OpenAudits } from './OpenAudits';
+import { OverdueActions } from './OverdueActions';
+
+/** Each card counts with the filter that it opens, so a figure is always its list's length. */
+export function Figures(): ReactElement {
+  const actor = useActor();
+  return (
+    <Inline wrap gap={space.gap}>
+      {mayListAudits(actor) && <OpenAudits />}
+      <OverdueActions />
+    </Inline>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ActionFilter } from '@hqms/domain/actions';
+import { daysBetween } from '@hqms/domain/calendar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FigureCard } from '../../../components';
+import { useAppNavigation } from '../../../navigation';
+import { useActionCount, useActions } from '../../../services/actions';
+import { useToday } from '../../../services/core';
+
+const filter: ActionFilter = { overdue: true };
+
+export function OverdueActions(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const count = useActionCount(filter);
+  const [oldest] = useActions(filter, { enabled: Boolean(count) }).items;
+
+  function caption(): string {
+    if (oldest) return t('dashboard.figures.oldest', { count: daysBetween(oldest.dueDate, today) });
+    return count === 0 ? t('dashboard.figures.nothingLate') : ' ';
+  }
+
+  return (
+    <FigureCard
+      icon="warning"
+      tone={count === undefined ? 'neutral' : count > 0 ? 'bad' : 'good'}
+      figure={count ?? '–'}
+      label={t('dashboard.figures.overdueActions')}
+      caption={caption()}
+      onPress={() => navigation.navigate('ActionList', { filter })}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { answeredIn, isLate, totalOf, type Audit } from '@hqms/domain/audits';
+import { addDays } from '@hqms/domain/calendar';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RecordMark, Row, useFormat, type IconName, type PillProps } from '../../../components';
+import { useAppNavigation } from '../../../navigation';
+import { useAudit } from '../../../services/audits';
+import { useDepartments, useToday } from '../../../services/core';
+
+interface AuditWorkRowProps {
+  audit: Audit;
+}
+
+export function AuditWorkRow({ audit }: AuditWorkRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const departments = useDepartments();
+  const today = useToday();
+  const isRunning = audit.status === 'inProgress';
+  // The round opens on top of this row, which would otherwise redraw unseen with every answer.
+  const { tally } = useAudit(useIsFocused() && isRunning ? audit.id : undefined).data ?? audit;
+
+  function when(): string {
+    if (audit.scheduledDate === today) return t('common.today');
+    return audit.scheduledDate === addDays(today, 1)
+      ? t('dashboard.work.tomorrow')
+      : format.fullDay(audit.scheduledDate);
+  }
+
+  function look(): { icon: IconName; caption: string; status: PillProps } {
+    if (isRunning) {
+      return {
+        icon: 'audit',
+        caption: t('round.progress.answeredOf', { answered: answeredIn(tally), total: totalOf(tally) }),
+        status: { tone: 'progress', label: t('round.audit.statuses.inProgress') },
+      };
+    }
+    if (audit.status === 'completed') {
+      return {
+        icon: 'lock',
+        caption: t(audit.actionCount > 0 ? 'dashboard.work.allVerified' : 'dashboard.work.noActions'),
+        status: { tone: 'good', label: t('dashboard.work.readyToClose') },
+      };
+    }
+    const status: PillProps = isLate(audit, today)
+      ? { tone: 'bad', label: t('round.audit.late') }
+      : { tone: 'neutral', label: t('round.audit.statuses.planned') };
+    return { icon: 'calendar', caption: when(), status };
+  }
+  const shown = look();
+
+  return (
+    <Row
+      {...shown}
+      tone={shown.status.tone}
+      title={`${audit.title} · ${departments.nameOf(audit.departmentId)}`}
+      trailing={<RecordMark id={audit.id} />}
+      onPress={() => navigation.navigate(isRunning ? 'Round' : 'Audit', { id: audit.id })}
+    />
+  );
+}
