@@ -1,1 +1,3 @@
 export * from './log';
+export * from './seal';
+export type * from './story';

@@ -1,3 +1,4 @@
+export * from './groups';
 export * from './limits';
 export * from './lists';
 export * from './roles';

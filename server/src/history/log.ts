@@ -9,7 +9,7 @@ import {
   type LogFilter,
 } from '@hqms/domain/history';
 import { LIMITS, type Page } from '@hqms/domain/records';
-import { allOf, compare, equals, isOneOf, overseenBy } from '../records/conditions';
+import { allOf, compare, equals, isOneOf, overseenBy, type Condition } from '../records/conditions';
 import type { Reading } from '../records/context';
 import { PAGE_FIELDS, type Paging } from '../records/lists';
 import { readRoute } from '../records/route';
@@ -17,12 +17,17 @@ import { readRoute } from '../records/route';
 const EXACT = ['entity', 'entityId', 'rootId', 'userId'] as const;
 
 /** The entries that this reader may see, newest first, without the fields that they may not. */
-export async function logPage({ db, actor }: Reading, filter: LogFilter & Paging): Promise<Page<LogEntry>> {
+export async function logPage(
+  { db, actor }: Reading,
+  filter: LogFilter & Paging,
+  only?: Condition,
+): Promise<Page<LogEntry>> {
   const { limit = LIMITS.pageDefault, cursor } = filter;
   if (cursor && !/^\d{1,15}$/.test(cursor)) refuseField('cursor', 'wrongType');
   const where = allOf([
     actor.role === 'engineer' ? isOneOf('entity', MAINTENANCE_ENTITIES) : overseenBy(actor),
     ...EXACT.map((column) => equals(column, filter[column])),
+    only,
     cursor ? compare('seq', '<', Number(cursor)) : undefined,
   ]);
   const rows = await db

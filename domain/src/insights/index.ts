@@ -1,0 +1,4 @@
+export * from './figures';
+export * from './filter';
+export * from './repeats';
+export * from './types';
