@@ -1,3 +1,65 @@
 import type { insights as english } from '../en/insights';
 
-export const insights: typeof english = {};
+export const insights: typeof english = {
+  period: 'Periodo',
+  lastMonths: 'Últimos {{count}} meses',
+  chooseDates: 'Elegir fechas',
+  from: 'Desde',
+  to: 'Hasta',
+  range: 'Del {{from}} al {{to}}',
+  upTo: 'Hasta el {{to}}',
+  checklist: 'Lista de verificación',
+  allChecklists: 'Todas las listas',
+  empty: 'No hay auditorías terminadas',
+  emptyHint:
+    'Los análisis salen de las auditorías completadas y cerradas. Complete una o amplíe los filtros.',
+  offline: 'Estas son las cifras de la última carga.',
+  audits_one: '{{count}} auditoría',
+  audits_other: '{{count}} auditorías',
+  percent: '{{score}} %',
+  showAll: 'Ver las {{count}}',
+  showFewer: 'Ver menos',
+  trend: {
+    title: 'Cumplimiento · media de las auditorías',
+    chart: 'Puntuación media por mes',
+    change: '{{change}} respecto a {{month}}',
+    level: 'Igual que en {{month}}',
+    none: 'Aún no hay puntuaciones',
+    noneHint: 'La tendencia empieza con la primera auditoría completada.',
+  },
+  departments: {
+    title: 'Departamentos · de menor a mayor',
+  },
+  failed: {
+    title: 'Preguntas que más fallan',
+    none: 'Ninguna pregunta falló en estas auditorías.',
+    share: 'Falló {{failed}} de {{scored}}',
+  },
+  repeats: {
+    title: 'Hallazgos repetidos',
+    none: 'Ningún departamento repitió un hallazgo anterior.',
+    caption: '{{department}} · falló {{times}} veces, la última el {{day}}',
+    cameBack: 'Volvió tras una corrección verificada',
+    count: '{{total}} en total, {{cameBack}} tras una corrección verificada',
+    more: 'Estos son los {{shown}} primeros. Filtre por departamento o lista para ver el resto.',
+  },
+  clauses: {
+    title: 'Cumplimiento por cláusula',
+    standard: 'Norma',
+    all: 'Todas las cláusulas',
+    failing: 'Con hallazgos',
+    never: 'Nunca auditadas',
+    neverOne: 'Nunca auditada',
+    notInPeriod: 'Sin puntuar con estos filtros',
+    share: '{{compliant}} de {{scored}} conformes',
+    none: 'No hay cláusulas',
+    noneHint: 'Elija otra pestaña o añada cláusulas a esta norma.',
+  },
+  answers: {
+    title: 'Respuestas',
+    all: 'Todas',
+    failed: 'No conformes',
+    empty: 'No hay respuestas',
+    emptyHint: 'Ninguna auditoría terminada dio esa respuesta con estos filtros.',
+  },
+};

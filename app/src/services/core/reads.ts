@@ -42,7 +42,7 @@ interface Query {
   refetch: () => Promise<unknown>;
 }
 
-function useReadState(query: Query, hasData: boolean, enabled: boolean): ReadState {
+export function useReadState(query: Query, hasData: boolean, enabled: boolean): ReadState {
   const offline = !useIsOnline();
   const isMissing = enabled && !hasData;
   let error = isMissing ? query.error : null;
