@@ -41,8 +41,11 @@ export function editComplaint(
   occasion: Occasion,
 ): Complaint {
   const { actor } = occasion;
-  requireAllowed(mayHandleComplaint(actor, complaint));
-  requireAllowed(mayHandleComplaint(actor, { departmentId: edit.departmentId ?? complaint.departmentId }));
+  // Without a reference it is still on its writer's device, where they may correct a refused one.
+  if (complaint.reference !== null) {
+    requireAllowed(mayHandleComplaint(actor, complaint));
+    requireAllowed(mayHandleComplaint(actor, { departmentId: edit.departmentId ?? complaint.departmentId }));
+  }
   requireNotClosed(complaint);
 
   const setsPatientRef = edit.patientRef !== undefined && mayReadPatientRef(actor);

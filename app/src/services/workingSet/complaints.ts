@@ -1,3 +1,7 @@
+import { complaintResource } from '../complaints/resource';
+import { prefetchAll } from '../core/lists';
 import type { Prefetch } from './prefetch';
 
-export const complaintsSet: Prefetch[] = [];
+export const complaintsSet: Prefetch[] = [
+  (workspace) => prefetchAll(workspace, complaintResource, { open: true }),
+];
