@@ -1,1 +1,45 @@
-export const reports = {};
+export const reports = {
+  title: 'Reports',
+  export: 'Export CSV',
+  metric: 'Metric',
+  period: 'Period',
+  lastDays: 'Last {{count}} days',
+  chooseDates: 'Choose dates',
+  from: 'From',
+  to: 'To',
+  summary: 'Summary by department',
+  overall: 'Overall',
+  noDepartment: 'No department',
+  emptyHint: 'Try a longer period or another department.',
+  grains: {
+    day: 'by day',
+    week: 'by week',
+    month: 'by month',
+  },
+  metrics: {
+    'audit-compliance': {
+      name: 'Audit compliance',
+      figure: '{{value}}%',
+      meaning: 'The mean score of the audits completed in this period',
+      rows: 'Audits',
+      value: 'Mean score',
+      empty: 'No audits were completed in this period',
+    },
+    'complaint-resolution': {
+      name: 'Complaint resolution',
+      figure: '{{value}} days',
+      meaning: 'The mean time from receipt, for complaints resolved in this period',
+      rows: 'Complaints',
+      value: 'Mean time',
+      empty: 'No complaints were resolved in this period',
+    },
+    'equipment-uptime': {
+      name: 'Equipment uptime',
+      figure: '{{value}}%',
+      meaning: 'The share of this period in which equipment was not down',
+      rows: 'Months',
+      value: 'Uptime',
+      empty: 'No equipment was in service in this period',
+    },
+  },
+};

@@ -1,6 +1,16 @@
 import type { Id } from '@hqms/domain/records';
 
 export type MaintenanceParams = {
-  Maintenance: undefined;
+  Maintenance:
+    | {
+        section?: 'orders' | 'equipment' | 'schedules';
+        view?: 'open' | 'overdue' | 'completed' | 'cancelled';
+        assigneeId?: Id;
+      }
+    | undefined;
   WorkOrder: { id: Id };
+  RepairRequest: { equipmentId?: Id } | undefined;
+  WorkLog: { id: Id; completes?: boolean };
+  Equipment: { id: Id };
+  EquipmentEditor: { id?: Id } | undefined;
 };

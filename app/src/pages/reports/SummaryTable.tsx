@@ -1,0 +1,72 @@
+import type { Metric, Report } from '@hqms/domain/reports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Text, useFormat } from '../../components';
+import { colors, size, space, type TextVariant } from '../../theme';
+import { useFigure } from './useFigure';
+
+interface LineProps {
+  cells: [name: string, count: string, value: string];
+  variant: TextVariant;
+}
+
+function Line({ cells, variant }: LineProps): ReactElement {
+  const isHeader = variant === 'label';
+  return (
+    <View role="row" style={[styles.line, !isHeader && styles.ruled]}>
+      {cells.map((cell, column) => (
+        <Text
+          key={column}
+          role={isHeader ? 'columnheader' : 'cell'}
+          variant={variant}
+          style={column === 0 ? styles.name : styles.number}
+        >
+          {cell}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+interface SummaryTableProps {
+  metric: Metric;
+  report: Report;
+}
+
+export function SummaryTable({ metric, report }: SummaryTableProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const figure = useFigure(metric);
+  // Rows of uptime are departments' months, which do not add up.
+  const total = metric === 'equipment-uptime' ? report.trend.length : report.rows.length;
+  return (
+    <Card title={t('reports.summary')}>
+      <View role="table" aria-label={t('reports.summary')}>
+        <Line
+          variant="label"
+          cells={[
+            t('common.department'),
+            t(`reports.metrics.${metric}.rows`),
+            t(`reports.metrics.${metric}.value`),
+          ]}
+        />
+        {report.departments.map(({ department, count, value }) => (
+          <Line
+            key={department}
+            variant="body"
+            cells={[department || t('reports.noDepartment'), format.number(count), figure(value)]}
+          />
+        ))}
+        <Line variant="strong" cells={[t('reports.overall'), format.number(total), figure(report.summary)]} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.touch },
+  ruled: { borderTopWidth: 1, borderColor: colors.hairline },
+  name: { flex: 2 },
+  number: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});
