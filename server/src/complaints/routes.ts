@@ -13,6 +13,7 @@ import {
   resolutionSchema,
   resolveComplaint,
   type Complaint,
+  type NewComplaint,
 } from '@hqms/domain/complaints';
 import { field } from '@hqms/domain/validation';
 import { actionsOfSource, actionTable } from '../actions/table';
@@ -40,6 +41,12 @@ async function nextReference({ db, today }: Write): Promise<string> {
   return referenceOf(year, last);
 }
 
+export async function recordComplaint(write: Write, input: NewComplaint): Promise<Complaint> {
+  const complaint = raiseComplaint(input, write);
+  await namedDepartment(write.db, complaint.departmentId);
+  return write.insert(complaintTable, { ...complaint, reference: await nextReference(write) });
+}
+
 /** An action's department is its source's, and decides which managers see it. */
 async function moveActions(write: Write, { id, departmentId }: Complaint): Promise<void> {
   for (const found of await actionsOfSource(write.db, id)) {
@@ -53,11 +60,7 @@ export const complaintRoutes: Route[] = [
     summary: 'Record a complaint. The server numbers it and works out its response date.',
     body: newComplaintSchema,
     allowed: () => true,
-    create: async (write, body) => {
-      const complaint = raiseComplaint(body, write);
-      await namedDepartment(write.db, complaint.departmentId);
-      return write.insert(complaintTable, { ...complaint, reference: await nextReference(write) });
-    },
+    create: recordComplaint,
   }),
   changeRoute(complaints, {
     summary: 'Correct or assign a complaint that is not closed.',

@@ -1,0 +1,42 @@
+import { readFile } from 'node:fs/promises';
+import { button, choose, expect, expectAccessible, openTab, picker, shown, signIn, test } from './support';
+
+const DAY = 86_400_000;
+
+test.use({ hospitalOptions: { now: '2025-01-01T09:00:00Z' } });
+
+test('check 12: audit compliance for the last 90 days exports a row per audit', async ({
+  page,
+  hospital,
+}) => {
+  async function complete(daysAgo: number, results: string[], departmentId: string) {
+    hospital.server.setNow(Date.now() - daysAgo * DAY);
+    const { id } = await hospital.answeredAudit(results, results.length, { departmentId });
+    return (await hospital.officer.verb(`/audits/${id}`, 'complete')).completedAt.slice(0, 10);
+  }
+  await complete(91, ['compliant'], hospital.ward.id);
+  const earlier = await complete(
+    40,
+    ['compliant', 'compliant', 'compliant', 'nonCompliant'],
+    hospital.ward.id,
+  );
+  const later = await complete(0, ['compliant'], hospital.pharmacy.id);
+
+  await signIn(page, 'officer');
+  await openTab(page, 'More');
+  await button(page, /^Reports/).click();
+  await expect(picker(page, 'Period')).toContainText('Last 90 days');
+  await expect(page.getByRole('row', { name: 'Overall 2 87.5%' })).toBeVisible();
+  await expectAccessible(page);
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Export CSV').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toBe(
+    `\ufeffdate,department,score\r\n${earlier},Ward 4,75\r\n${later},Pharmacy,100\r\n`,
+  );
+
+  await choose(page, 'Period', 'Last 30 days');
+  await expect(page.getByRole('row', { name: 'Overall 1 100.0%' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Complaint resolution' }).click();
+  await expect(shown(page, 'No complaints were resolved in this period')).toBeVisible();
+});
