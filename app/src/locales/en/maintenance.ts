@@ -21,7 +21,6 @@ export const maintenance = {
   openCount_one: '{{count}} open',
   openCount_other: '{{count}} open',
   allMine: 'All {{count}} work orders assigned to you',
-  allUnassigned: 'All {{count}} work orders that nobody has taken',
   cancelTitle: 'Cancel this work order',
   cancelPreventive:
     'The task stays due, so its schedule will make a new order. To put it off, change the schedule’s date instead.',

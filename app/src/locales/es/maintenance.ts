@@ -23,7 +23,6 @@ export const maintenance: typeof english = {
   openCount_one: '{{count}} abierta',
   openCount_other: '{{count}} abiertas',
   allMine: 'Sus {{count}} órdenes asignadas',
-  allUnassigned: 'Las {{count}} órdenes sin asignar',
   cancelTitle: 'Cancelar esta orden',
   cancelPreventive:
     'La tarea sigue pendiente, así que su plan creará otra orden. Para aplazarla, cambie la fecha del plan.',
