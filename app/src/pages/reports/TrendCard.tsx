@@ -1,4 +1,4 @@
-import type { Day } from '@hqms/domain/calendar';
+import { addMonths, monthOf, type Day } from '@hqms/domain/calendar';
 import type { Metric, Report } from '@hqms/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +15,13 @@ export function TrendCard({ metric, report }: TrendCardProps): ReactElement {
   const format = useFormat();
   const figure = useFigure(metric);
   const name = t(`reports.metrics.${metric}.name`);
-  const spansYears = report.from.slice(0, 4) !== report.to.slice(0, 4);
+  const repeatsMonths = monthOf(report.to) >= monthOf(addMonths(report.from, 12));
 
+  /** Short enough for a phone's axis. The screen's subtitle has the years. */
   function labelOf(date: Day): string {
-    if (report.grain !== 'month') return format.day(date);
-    return spansYears ? `${format.month(date)} ${date.slice(0, 4)}` : format.month(date);
+    const month = format.month(date);
+    if (report.grain !== 'month') return `${Number(date.slice(8))} ${month}`;
+    return repeatsMonths ? `${month} ’${date.slice(2, 4)}` : month;
   }
 
   return (

@@ -10,7 +10,7 @@ import {
 import type { Asset, Completion, Finish, MaintenanceSchedule } from '@hqms/domain/maintenance';
 import type { NewOrder, OrderEdit, WorkOrder } from '@hqms/domain/maintenance';
 import type { Person } from '@hqms/domain/people';
-import type { Id } from '@hqms/domain/records';
+import { changedFields, type Id } from '@hqms/domain/records';
 import type { Workspace } from '../../sync';
 import { writesOf, type RuleOccasion, type VerbWrite } from '../core/writes';
 import { assetOf, labelOf, showOrders } from './assets';
@@ -76,12 +76,15 @@ export function orderWritesOf(workspace: Workspace): OrderWrites {
 
     start: (seen) => verb(seen, 'start', { rule: startOrder }),
 
-    complete: (seen, input) =>
-      verb(seen, 'complete', {
+    complete(seen, values) {
+      // Only what the user changed, so that Keep mine leaves downtime that a colleague has since logged.
+      const input = { ...changedFields<Completion>(seen as object, values), workNote: values.workNote };
+      return verb(seen, 'complete', {
         body: input,
         rule: (order, occasion) =>
           finish(order.equipmentId, occasion, (asset) => completeOrder(order, input, asset, occasion)),
-      }),
+      });
+    },
 
     cancel: (seen, reason) =>
       verb(seen, 'cancel', {

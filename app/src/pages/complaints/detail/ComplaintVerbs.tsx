@@ -1,7 +1,8 @@
 import { isOpenComplaint, mayReopenComplaint, type Complaint } from '@hqms/domain/complaints';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, Inline, Notice, ReasonDialog, useAttempt } from '../../../components';
+import { Button, confirm, Notice, ReasonDialog, useAttempt } from '../../../components';
+import { ButtonRow } from '../../../components/layout/ButtonRow';
 import { useAppNavigation } from '../../../navigation';
 import { useComplaintWrites } from '../../../services/complaints';
 import { useActor } from '../../../services/core';
@@ -37,7 +38,7 @@ export function ComplaintVerbs({ complaint }: { complaint: Complaint }): ReactEl
           )}
         </Notice>
       ) : (
-        <Inline wrap>
+        <ButtonRow>
           <Button
             label={t('common.edit')}
             icon="edit"
@@ -69,7 +70,7 @@ export function ComplaintVerbs({ complaint }: { complaint: Complaint }): ReactEl
           ) : (
             <Button label={t('complaints.verbs.close')} icon="lock" onPress={() => void close()} />
           )}
-        </Inline>
+        </ButtonRow>
       )}
       {asking?.for === 'assign' && <AssignDialog complaint={asking.seen} onClose={onClose} />}
       {asking?.for === 'resolve' && (

@@ -1,7 +1,8 @@
 import { isOpenRepair, type Equipment } from '@hqms/domain/maintenance';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, Inline, Text, useAttempt } from '../../../components';
+import { Button, confirm, Text, useAttempt } from '../../../components';
+import { ButtonRow } from '../../../components/layout/ButtonRow';
 import { useAppNavigation } from '../../../navigation';
 import { useHeldChildren } from '../../../services/core';
 import { orderResource, useEquipmentWrites } from '../../../services/maintenance';
@@ -30,7 +31,7 @@ export function EquipmentVerbs({ equipment, maintains }: EquipmentVerbsProps): R
 
   return (
     <>
-      <Inline wrap>
+      <ButtonRow>
         {maintains && (
           <Button
             label={t('common.edit')}
@@ -65,7 +66,7 @@ export function EquipmentVerbs({ equipment, maintains }: EquipmentVerbsProps): R
         {maintains && status !== 'retired' && (
           <Button label={t('maintenance.verbs.retire')} variant="quiet" onPress={() => void retire()} />
         )}
-      </Inline>
+      </ButtonRow>
       {blocked && <Text variant="caption">{blocked}</Text>}
     </>
   );

@@ -1,7 +1,8 @@
 import { canTakeOrders, type Equipment, type WorkOrder } from '@hqms/domain/maintenance';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Inline, Picker, ReasonDialog, useAttempt } from '../../../components';
+import { Button, Picker, ReasonDialog, useAttempt } from '../../../components';
+import { ButtonRow } from '../../../components/layout/ButtonRow';
 import { useAppNavigation } from '../../../navigation';
 import { usePeople } from '../../../services/core';
 import { useEquipmentWrites, useOrderWrites } from '../../../services/maintenance';
@@ -24,7 +25,7 @@ export function OrderVerbs({ order, equipment }: OrderVerbsProps): ReactElement 
 
   return (
     <>
-      <Inline wrap>
+      <ButtonRow>
         <Button
           label={t('maintenance.verbs.assign')}
           icon="person"
@@ -50,24 +51,20 @@ export function OrderVerbs({ order, equipment }: OrderVerbsProps): ReactElement 
           icon="tick"
           onPress={() => navigation.navigate('WorkLog', { id, completes: true })}
         />
-      </Inline>
-      <Inline wrap>
         {order.type === 'corrective' && equipment.status === 'inService' && (
           <Button
             label={t('maintenance.verbs.markDown')}
             icon="warning"
             variant="danger"
-            compact
             onPress={() => attempt(() => markDown(equipment))}
           />
         )}
         <Button
           label={t('maintenance.verbs.cancel')}
           variant="quiet"
-          compact
           onPress={() => setAsking({ for: 'cancel', seen: order })}
         />
-      </Inline>
+      </ButtonRow>
       {asking?.for === 'assign' && (
         <Picker
           title={t('maintenance.fields.assignee')}

@@ -1,4 +1,3 @@
-import type { Instant } from '@hqms/domain/calendar';
 import {
   completionSchema,
   isOpenOrder,
@@ -49,12 +48,19 @@ function WorkLogForm({ order, completes }: WorkLogFormProps): ReactElement {
   const today = useToday();
   const [opened] = useState(order);
   const refused = useRecordSync(order.id).parked.find(({ target }) => target.id === order.id);
-  const { workNote, partsNote, downtimeStart, downtimeEnd } = opened;
+  const typed = { ...opened, ...(refused?.body as Partial<WorkOrder>) };
+  const { workNote, partsNote, downtimeStart, downtimeEnd } = typed;
 
   const form = useForm({
     schema: completes ? COMPLETION : LOG,
     problems: refused?.error?.problems,
-    initialValues: { workNote, partsNote, downtimeStart, downtimeEnd, completedAt: null as Instant | null },
+    initialValues: {
+      workNote,
+      partsNote,
+      downtimeStart,
+      downtimeEnd,
+      completedAt: completes ? typed.completedAt : null,
+    },
     toInput: ({ completedAt, ...log }) => (completedAt ? { ...log, completedAt } : log),
     async onSubmit(input) {
       await (completes ? writes.complete(opened, input as Completion) : writes.edit(opened, input));
