@@ -118,6 +118,13 @@ describe('the rows', () => {
     ]);
   });
 
+  it('keep a section or question that only sounds like a total', () => {
+    expect(brief(read(['Ref|Question', 'Compliance', '|Signature', '4|Total']))).toEqual([
+      ['Compliance', null, 'Signature'],
+      ['Compliance', '4', 'Total'],
+    ]);
+  });
+
   it('follow merged cells', () => {
     const preview = read(
       ['Question|Guidance|Met', 'Hand hygiene', 'Sinks are clear|Look', '|Then ask', 'Bins shut|'],

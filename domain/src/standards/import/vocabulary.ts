@@ -59,12 +59,12 @@ const ANSWERS = new Set(
   ),
 );
 
+/** Not "Signature", "Score" or "Compliance", which a real question or section may be called. */
 const TOTALS = new Set(
   labels(
-    'total,subtotal,sub total,grand total,section total,score,total score,overall score,section score',
-    'maximum score,score obtained,obtained,maximum,percent,percentage,compliance,overall compliance',
-    'signed,signed by,signature,total general,puntuación,puntuación total,puntaje,puntaje total',
-    'porcentaje,cumplimiento,firma,firmado por',
+    'total,subtotal,sub total,grand total,section total,total score,overall score,section score',
+    'maximum score,score obtained,overall compliance,percentage,signed by',
+    'total general,puntuación total,puntaje total,porcentaje,firmado por',
   ),
 );
 
