@@ -11,16 +11,16 @@ import type { EditedItem } from '../parts/useListEditing';
 export function ClauseDialog({ edited }: { edited: EditedItem<Clause> }): ReactElement {
   const { t } = useTranslation();
   const { newId } = useWorkspace();
-  const { item, index, total, onSave } = edited;
+  const { item, total, onSave } = edited;
   const form = useForm({
     schema: clauseSchema.shape({ position: field.whole(1, total).defined() }),
-    initialValues: { ref: item?.ref ?? '', text: item?.text ?? '', position: (index + 1) as number | null },
+    initialValues: { ref: item?.ref ?? '', text: item?.text ?? '', position: edited.position },
     onSubmit: ({ ref, text, position }) =>
       onSave({ id: item?.id ?? newId(), ref: ref.trim(), text: text.trim() }, position - 1),
   });
   return (
     <ItemDialog
-      title={item ? t('standards.clauses.edit', { number: index + 1 }) : t('standards.clauses.new')}
+      title={item ? t('standards.clauses.edit', { number: edited.position }) : t('standards.clauses.new')}
       form={form}
       position={form.field('position')}
       edited={edited}

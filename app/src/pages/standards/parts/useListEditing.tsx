@@ -9,7 +9,8 @@ import { placed, stepped, type Direction } from './reorder';
 export interface EditedItem<T> {
   /** Undefined for a new one. */
   item: T | undefined;
-  index: number;
+  /** Counted from 1. Its field in the dialog can be emptied. */
+  position: number | null;
   /** How many there are, this one included. */
   total: number;
   onSave: (item: T, index: number) => void;
@@ -78,7 +79,7 @@ export function useListEditing<T extends { id: Id; section?: string | null }>(
   const edited = opened && {
     serial: opened.serial,
     item,
-    index: item ? found : items.length,
+    position: (item ? found : items.length) + 1,
     total: item ? items.length : items.length + 1,
     onSave: (saved: T, index: number) => change((all) => placed(all, saved, index)),
     onRemove: remove,

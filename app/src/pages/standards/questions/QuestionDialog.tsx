@@ -19,7 +19,7 @@ interface QuestionDialogProps {
 export function QuestionDialog({ edited, clauses, lastSection }: QuestionDialogProps): ReactElement {
   const { t } = useTranslation();
   const { newId } = useWorkspace();
-  const { item, index, total, onSave } = edited;
+  const { item, total, onSave } = edited;
   const options = useMemo(() => clauseOptions(clauses), [clauses]);
   const form = useForm({
     schema: questionSchema.shape({ position: field.whole(1, total).defined() }),
@@ -28,7 +28,7 @@ export function QuestionDialog({ edited, clauses, lastSection }: QuestionDialogP
       section: (item ? item.section : lastSection) ?? '',
       guidance: item?.guidance ?? '',
       clauseId: item?.clauseId ?? null,
-      position: (index + 1) as number | null,
+      position: edited.position,
     },
     onSubmit: ({ question, section, guidance, clauseId = null, position }) =>
       onSave(
@@ -45,7 +45,7 @@ export function QuestionDialog({ edited, clauses, lastSection }: QuestionDialogP
 
   return (
     <ItemDialog
-      title={item ? t('standards.questions.edit', { number: index + 1 }) : t('standards.questions.new')}
+      title={item ? t('standards.questions.edit', { number: edited.position }) : t('standards.questions.new')}
       form={form}
       position={form.field('position')}
       edited={edited}
