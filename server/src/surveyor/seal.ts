@@ -19,19 +19,26 @@ function unlessMissing(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;
 }
 
-/** Reads an audit's photos one at a time, so that memory holds only one. `use` sees the very bytes that are digested. */
+/** Node has four threads for files and images, and other requests need one of them. */
+const PHOTOS_AT_ONCE = 3;
+
+/** Reads an audit's photos from disk. `use` sees the very bytes that are digested. */
 export async function digestPhotos(
   { db, photos }: JobContext,
   auditId: Id,
   use?: (id: Id, bytes: Buffer) => Promise<void>,
 ): Promise<PhotoDigests> {
   const digests = new Map<Id, string>();
-  for (const { id, storageKey } of await photosOf(db, auditId)) {
-    const bytes = await readFile(photos.pathOf(storageKey)).catch(unlessMissing);
-    if (!bytes) continue;
-    digests.set(id, sha256(bytes));
-    await use?.(id, bytes);
+  const waiting = (await photosOf(db, auditId)).values();
+  async function lane(): Promise<void> {
+    for (const { id, storageKey } of waiting) {
+      const bytes = await readFile(photos.pathOf(storageKey)).catch(unlessMissing);
+      if (!bytes) continue;
+      digests.set(id, sha256(bytes));
+      await use?.(id, bytes);
+    }
   }
+  await Promise.all(Array.from({ length: PHOTOS_AT_ONCE }, lane));
   return digests;
 }
 

@@ -9,8 +9,8 @@ import { namesIn, recordOf } from '../store';
 import { WORDS } from '../words';
 import { renderReport } from './document';
 
-/** About 300 dots an inch at the size that a photo is printed. */
-const PRINT_SIDE = 800;
+/** About 250 dots an inch at the size that a photo is printed. */
+const PRINT_SIDE = 640;
 
 /** Null for bytes that are no longer a picture. The report then says so in the photo's place. */
 function printSized(bytes: Buffer): Promise<Buffer | null> {
