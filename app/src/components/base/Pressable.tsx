@@ -35,12 +35,16 @@ const pressedBySpace = (onPress?: () => void): object => ({
   },
 });
 
+/** As on a device, a quick tap stays pressed for a moment. Its result then needs no frame before its own. */
+const LINGERING: object = { delayPressOut: 100 };
+
 /** Whatever can be tapped: it shrinks slightly under the finger and gives a light tick. */
 export function Pressable({ onPress, style, role = 'button', ...props }: PressableProps): ReactElement {
   return (
     <NativePressable
       {...props}
       {...(Platform.OS === 'web' && role !== 'button' && !props.disabled && pressedBySpace(onPress))}
+      {...(Platform.OS === 'web' && LINGERING)}
       role={role}
       onPress={() => {
         tick();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { colors, tones, type Tone } from '../../theme';
@@ -15,37 +15,44 @@ interface RingProps {
   size?: number;
 }
 
-export function Ring({ value, label, caption, tone = 'accent', size = 116 }: RingProps): ReactElement {
-  const strokeWidth = Math.round(size / 10.5);
-  const centre = size / 2;
-  const circle = { cx: centre, cy: centre, r: centre - strokeWidth / 2, strokeWidth, fill: 'none' };
-  const length = 2 * Math.PI * circle.r;
-  const share = clampShare(value);
+export const Ring = memo(function Ring(props: RingProps): ReactElement {
+  const { value, label, caption, tone = 'accent', size = 116 } = props;
   const fontSize = Math.round(size / Math.max(5, label.length * 0.95));
   return (
-    <View accessible style={[styles.ring, { width: size, height: size, padding: strokeWidth + 2 }]}>
-      <Svg aria-hidden width={size} height={size} style={styles.drawing}>
-        <Circle {...circle} stroke={colors.hairline} />
-        {share > 0 && (
-          <Circle
-            {...circle}
-            stroke={tones[tone].fill}
-            strokeLinecap="round"
-            strokeDasharray={`${length * share} ${length}`}
-          />
-        )}
-      </Svg>
+    <View accessible style={[styles.ring, { width: size, height: size, padding: thicknessAt(size) + 2 }]}>
+      <Arc share={clampShare(value)} tone={tone} size={size} />
       <Text variant="figure" maxFontSizeMultiplier={1.1} style={{ fontSize, lineHeight: fontSize * 1.2 }}>
         {label}
       </Text>
-      {caption !== undefined && (
-        <Text variant="caption" centred maxFontSizeMultiplier={1.1} style={styles.caption}>
-          {caption}
-        </Text>
-      )}
+      {caption !== undefined && <Caption text={caption} />}
     </View>
   );
-}
+});
+
+const thicknessAt = (size: number): number => Math.round(size / 10.5);
+
+const Arc = memo(function Arc({ share, tone, size }: { share: number; tone: Tone; size: number }): ReactElement {
+  const strokeWidth = thicknessAt(size);
+  const centre = size / 2;
+  const circle = { cx: centre, cy: centre, r: centre - strokeWidth / 2, strokeWidth, fill: 'none' };
+  const length = 2 * Math.PI * circle.r;
+  return (
+    <Svg aria-hidden width={size} height={size} style={styles.drawing}>
+      <Circle {...circle} stroke={colors.hairline} />
+      {share > 0 && (
+        <Circle {...circle} stroke={tones[tone].fill} strokeLinecap="round" strokeDasharray={`${length * share} ${length}`} />
+      )}
+    </Svg>
+  );
+});
+
+const Caption = memo(function Caption({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="caption" centred maxFontSizeMultiplier={1.1} style={styles.caption}>
+      {text}
+    </Text>
+  );
+});
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },

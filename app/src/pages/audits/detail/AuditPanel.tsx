@@ -1,5 +1,4 @@
 import type { Id } from '@hqms/domain/records';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Card, Loaded, ScrollPane } from '../../../components';
 import { ParkedNotice } from '../../../components/sync/ParkedNotice';
@@ -19,9 +18,11 @@ interface AuditPanelProps {
 
 /** An audit in any state, with whatever can be done to it next. */
 export function AuditPanel(props: AuditPanelProps): ReactElement {
-  // The round opens on top of this panel, which would otherwise redraw unseen with every answer.
-  const isShown = useIsFocused();
-  return <ScrollPane key={props.auditId}>{isShown && <Cards {...props} />}</ScrollPane>;
+  return (
+    <ScrollPane key={props.auditId}>
+      <Cards {...props} />
+    </ScrollPane>
+  );
 }
 
 function Cards({ auditId, untitled = false }: AuditPanelProps): ReactElement {

@@ -1,9 +1,12 @@
-import type { Result } from '@hqms/domain/audits';
-import { memo, type ReactElement } from 'react';
+import type { Id } from '@hqms/domain/records';
+import { memo, useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, Pressable, Text } from '../../../components';
+import { useAuditItem } from '../../../services/audits';
 import { colors, radius, size, tones } from '../../../theme';
+import { useRound } from '../state/context';
+import { ResultPill } from './ResultPill';
 
 const ANSWERS = ['compliant', 'nonCompliant', 'na'] as const;
 type Answer = (typeof ANSWERS)[number];
@@ -11,23 +14,37 @@ type Answer = (typeof ANSWERS)[number];
 const ICONS: Record<Answer, IconName> = { compliant: 'tick', nonCompliant: 'cross', na: 'minus' };
 
 interface AnswersProps {
-  question: string;
-  result: Result;
+  id: Id;
   isTabStop: boolean;
-  onAnswer: (result: Result) => void;
 }
 
 /** Each answer keeps its width when chosen, so that nothing moves under a finger. */
-export function Answers({ question, result, isTabStop, onAnswer }: AnswersProps): ReactElement {
-  const { t } = useTranslation();
+export function Answers({ id, isTabStop }: AnswersProps): ReactElement | null {
+  const { controller, isLive, isRoomy } = useRound();
+  const item = useAuditItem(id);
+  // A tap is about the item as it is drawn. The ref spares the other two buttons a redraw.
+  const drawn = useRef(item);
+  drawn.current = item;
+  const onAnswer = useCallback(
+    (answer: Answer) =>
+      void (drawn.current && controller.answer(drawn.current, answer).catch(controller.report)),
+    [controller],
+  );
+  if (!item) return null;
+  if (!isLive) {
+    return (
+      <View style={styles.answers}>
+        <ResultPill result={item.result} />
+      </View>
+    );
+  }
   return (
-    <View role="radiogroup" aria-label={question} style={styles.answers}>
+    <View role="radiogroup" aria-label={item.question} style={[styles.answers, isRoomy && styles.beside]}>
       {ANSWERS.map((answer) => (
         <AnswerButton
           key={answer}
           answer={answer}
-          label={t(`round.results.${answer}`)}
-          isChosen={answer === result}
+          isChosen={answer === item.result}
           isTabStop={isTabStop}
           onAnswer={onAnswer}
         />
@@ -36,14 +53,16 @@ export function Answers({ question, result, isTabStop, onAnswer }: AnswersProps)
   );
 }
 
-interface AnswerButtonProps extends Pick<AnswersProps, 'isTabStop' | 'onAnswer'> {
+interface AnswerButtonProps {
+  isTabStop: boolean;
+  onAnswer: (answer: Answer) => void;
   answer: Answer;
-  label: string;
   isChosen: boolean;
 }
 
 const AnswerButton = memo(function AnswerButton(props: AnswerButtonProps): ReactElement {
-  const { answer, label, isChosen, isTabStop, onAnswer } = props;
+  const { answer, isChosen, isTabStop, onAnswer } = props;
+  const label = useTranslation().t(`round.results.${answer}`);
   return (
     <Pressable
       role="radio"
@@ -62,7 +81,8 @@ const AnswerButton = memo(function AnswerButton(props: AnswerButtonProps): React
 });
 
 const styles = StyleSheet.create({
-  answers: { flex: 1, flexDirection: 'row', gap: 6 },
+  answers: { flexDirection: 'row', gap: 6 },
+  beside: { width: 358 },
   answer: {
     flexDirection: 'row',
     alignItems: 'center',

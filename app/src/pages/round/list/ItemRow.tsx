@@ -1,6 +1,6 @@
-import type { AuditItem, Result } from '@hqms/domain/audits';
+import type { Result } from '@hqms/domain/audits';
 import type { Id } from '@hqms/domain/records';
-import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OnCardContext, Text } from '../../../components';
@@ -11,65 +11,61 @@ import { ItemDetails } from '../finding/ItemDetails';
 import { useRound, useView } from '../state/context';
 import { Answers } from './Answers';
 import { DetailsToggle } from './DetailsToggle';
-import { Question } from './Question';
+import { Question, type QuestionProps } from './Question';
 import { Remarks } from './Remarks';
-import { ResultPill } from './ResultPill';
 
 /** The list reuses rows, so a row keeps no state of its own. */
 export const ItemRow = memo(function ItemRow({ id }: { id: Id }): ReactElement | null {
   const item = useAuditItem(id);
-  return item ? <Row item={item} /> : null;
+  const hasAction = useActionsOf(id).length > 0;
+  const showsBlockers = useView((view) => view.showsBlockers);
+  const isOpen = useView((view) => view.opened[id]) ?? item?.result === 'nonCompliant';
+  if (!item) return null;
+  const { question, questionId, clauseRef, guidance, addedInRound, result } = item;
+  return (
+    <Card
+      {...{ id, question, questionId, clauseRef, guidance, addedInRound, isOpen }}
+      blocker={showsBlockers ? blockerOf(result, hasAction) : null}
+    />
+  );
 });
 
-function useBlocker({ id, result }: AuditItem): string | null {
-  const { t } = useTranslation();
-  const hasAction = useActionsOf(id).length > 0;
-  if (!useView((view) => view.showsBlockers)) return null;
-  if (result === 'pending') return t('round.item.needsAnswer');
-  return result === 'nonCompliant' && !hasAction ? t('round.item.needsAction') : null;
+type Blocker = 'needsAnswer' | 'needsAction' | null;
+
+function blockerOf(result: Result, hasAction: boolean): Blocker {
+  if (result === 'pending') return 'needsAnswer';
+  return result === 'nonCompliant' && !hasAction ? 'needsAction' : null;
 }
 
-function Row({ item }: { item: AuditItem }): ReactElement {
-  const { id, question, version, result } = item;
-  const { controller, isLive, isRoomy } = useRound();
-  const isOpen = useView((view) => view.opened[id]) ?? result === 'nonCompliant';
+interface CardProps extends QuestionProps {
+  id: Id;
+  isOpen: boolean;
+  /** Why this item stops the audit from being completed, once the user has tried. */
+  blocker: Blocker;
+}
+
+/** It is not given the answer, so that a tap redraws the buttons alone. */
+const Card = memo(function Card({ id, isOpen, blocker, ...wording }: CardProps): ReactElement {
+  const { t } = useTranslation();
+  const { controller, isRoomy } = useRound();
   const isMarked = useView((view) => view.isMarked && view.at === id);
   // Reused rows fall out of document order, so Tab visits one of them and the arrows move between them.
   const isTabStop = useView((view) => !view.usesKeys || view.at === null || view.at === id);
   const focusRequest = useView((view) => (view.usesKeys && isMarked ? view.target : null));
-  const blocker = useBlocker(item);
 
   const card = useRef<View>(null);
   useEffect(() => {
     if (focusRequest && !controller.view.state.dialog) card.current?.focus();
   }, [focusRequest, controller]);
 
-  const answer = useCallback(
-    (next: Result) => {
-      const held = controller.item(id);
-      if (held) controller.answer({ ...held, question, version }, next).catch(controller.report);
-    },
-    [controller, id, question, version],
-  );
-
-  const asked = <Question item={item} />;
-  const toggle = <DetailsToggle id={id} isOpen={isOpen} isTabStop={isTabStop} />;
-  const answers = isLive ? (
-    <View style={isRoomy ? styles.beside : styles.line}>
-      <Answers question={question} result={result} isTabStop={isTabStop} onAnswer={answer} />
-    </View>
-  ) : (
-    <View style={styles.line}>
-      <ResultPill result={result} />
-    </View>
-  );
+  const answers = <Answers id={id} isTabStop={isTabStop} />;
   return (
     <View
       ref={card}
       role="group"
-      aria-label={question}
+      aria-label={wording.question}
       tabIndex={-1}
-      onFocus={() => controller.touch(item)}
+      onFocus={() => controller.touch(id)}
       style={[
         styles.card,
         blocker !== null && styles.blocking,
@@ -78,27 +74,30 @@ function Row({ item }: { item: AuditItem }): ReactElement {
     >
       <OnCardContext value>
         <View style={styles.line}>
-          {asked}
+          <Question {...wording} />
           {isRoomy && answers}
-          {toggle}
+          <DetailsToggle id={id} isOpen={isOpen} isTabStop={isTabStop} />
         </View>
         {!isRoomy && answers}
         <ParkedNotice id={id} />
-        <Details item={item} isOpen={isOpen} />
+        <Details id={id} isOpen={isOpen} />
       </OnCardContext>
       {blocker !== null && (
         <Text variant="small" style={styles.flag}>
-          {blocker}
+          {t(`round.item.${blocker}`)}
         </Text>
       )}
     </View>
   );
-}
+});
 
 /** Opens just after the answer is painted. A reused row, which was shut for another item, opens at once. */
-function Details({ item, isOpen }: { item: AuditItem; isOpen: boolean }): ReactElement {
-  const shutFor = useDeferredValue(isOpen ? null : item.id);
-  return isOpen && shutFor !== item.id ? <ItemDetails key={item.id} item={item} /> : <Remarks item={item} />;
+function Details({ id, isOpen }: Pick<CardProps, 'id' | 'isOpen'>): ReactElement | null {
+  const item = useAuditItem(id);
+  const shutFor = useDeferredValue(isOpen ? null : id);
+  if (!item) return null;
+  if (isOpen && shutFor !== id) return <ItemDetails key={id} item={item} />;
+  return item.note !== '' || item.photoIds.length > 0 ? <Remarks item={item} /> : null;
 }
 
 const BORDER = 2;
@@ -130,5 +129,4 @@ const styles = StyleSheet.create({
   },
   marked: { borderColor: colors.accent },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
-  beside: { flexDirection: 'row', width: 358 },
 });

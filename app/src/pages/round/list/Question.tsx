@@ -1,17 +1,18 @@
 import type { AuditItem } from '@hqms/domain/audits';
-import { type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Pill, Inline, Text } from '../../../components';
+import { Inline, Pill, Text } from '../../../components';
 import { space } from '../../../theme';
 import { useRound } from '../state/context';
 
-interface QuestionProps {
-  item: AuditItem;
-}
+export type QuestionProps = Pick<
+  AuditItem,
+  'question' | 'questionId' | 'clauseRef' | 'guidance' | 'addedInRound'
+>;
 
 /** Its height never changes with an answer or with opening, so the answers beside it stay put. */
-export function Question({ item }: QuestionProps): ReactElement {
+export const Question = memo(function Question(item: QuestionProps): ReactElement {
   const { t } = useTranslation();
   const { standardCode, previous } = useRound();
   const source = item.addedInRound
@@ -43,7 +44,7 @@ export function Question({ item }: QuestionProps): ReactElement {
       </Inline>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   question: { flex: 1, gap: 2 },

@@ -6,9 +6,8 @@ import { Icon, Inline, Text } from '../../../components';
 import { space } from '../../../theme';
 
 /** Sums up a shut item's photos and note on one line. */
-export function Remarks({ item: { note, photoIds } }: { item: AuditItem }): ReactElement | null {
+export function Remarks({ item: { note, photoIds } }: { item: AuditItem }): ReactElement {
   const { t } = useTranslation();
-  if (note === '' && photoIds.length === 0) return null;
   const photos = photoIds.length > 0 && t('round.item.photos', { count: photoIds.length });
   return (
     <Inline gap={space.xs}>

@@ -2,6 +2,7 @@ import { answeredIn, scoreOf, totalOf } from '@hqms/domain/audits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
 import { Button, Card, Ring, useBottomClearance, useFormat } from '../../../components';
 import { hasShortcuts } from '../../../device/shortcuts';
 import { scoreTone, space } from '../../../theme';
@@ -12,6 +13,7 @@ import { SectionRail } from './SectionRail';
 
 export const RAIL_WIDTH = 264;
 const RING_SIZE = 112;
+const ARC_LAG_MS = 80;
 
 /** The column beside the checklist on a wide screen. */
 export function Rail(): ReactElement {
@@ -43,20 +45,22 @@ function Rings(): ReactElement {
   const { controller, isScored } = useRound();
   const { tally } = useProgress(controller.auditId);
   const score = scoreOf(tally);
+  // The figures change with the tap. The arcs cost more to draw, and follow a moment later.
+  const [drawn] = useDebounce(tally, ARC_LAG_MS);
   return (
     <>
       <Ring
-        value={answeredIn(tally) / totalOf(tally)}
+        value={answeredIn(drawn) / totalOf(drawn)}
         label={`${answeredIn(tally)}/${totalOf(tally)}`}
         caption={t('round.progress.answered')}
         tone="progress"
         size={RING_SIZE}
       />
       <Ring
-        value={(score ?? 0) / 100}
+        value={(scoreOf(drawn) ?? 0) / 100}
         label={format.score(score)}
         caption={t(isScored ? 'round.progress.score' : 'round.progress.soFar')}
-        tone={scoreTone(score)}
+        tone={scoreTone(scoreOf(drawn))}
         size={RING_SIZE}
       />
     </>

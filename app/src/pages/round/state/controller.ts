@@ -26,9 +26,9 @@ export class RoundController {
     return inReadingOrder(this.records.children<AuditItem>('auditItem', this.auditId));
   }
 
-  touch(item: AuditItem): void {
-    if (this.view.state.at !== item.id)
-      this.view.set({ at: item.id, isMarked: false, section: item.section });
+  touch(id: Id): void {
+    if (this.view.state.at !== id)
+      this.view.set({ at: id, isMarked: false, section: this.item(id)?.section });
   }
 
   reveal(id: Id | undefined): void {
@@ -62,7 +62,7 @@ export class RoundController {
   /** Resolves to whether the item now has that answer. Leaving a finding that has actions asks first. */
   async answer(item: AuditItem, result: Result, { withdrawActions = false } = {}): Promise<boolean> {
     const from = this.item(item.id)?.result ?? item.result;
-    this.touch(item);
+    this.touch(item.id);
     if (!(await this.write(item, result, withdrawActions, false))) return false;
     if (from !== result) this.remember({ itemIds: [item.id], from, to: result });
     return true;
