@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Card, Loaded, ScrollPane } from '../../../components';
 import { ParkedNotice } from '../../../components/sync/ParkedNotice';
 import { useAudit } from '../../../services/audits';
+import { SealStatus } from '../../surveyor/SealStatus';
 import { AuditHeading } from './AuditHeading';
 import { AuditVerbs } from './AuditVerbs';
 import { FindingsCard } from './FindingsCard';
@@ -34,6 +35,7 @@ function Cards({ auditId, untitled = false }: AuditPanelProps): ReactElement {
           <Card>
             <AuditHeading audit={audit} untitled={untitled} />
             {audit.startedAt ? <ScoreSummary audit={audit} /> : <PlanFacts audit={audit} />}
+            <SealStatus audit={audit} />
             <AuditVerbs audit={audit} />
           </Card>
           {audit.startedAt ? (

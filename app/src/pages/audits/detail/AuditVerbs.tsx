@@ -7,6 +7,8 @@ import { useProblemText } from '../../../locales';
 import { useAppNavigation } from '../../../navigation';
 import { useAuditWrites, type WholeAudit } from '../../../services/audits';
 import { useActor } from '../../../services/core';
+import { useLayout } from '../../../theme';
+import { ReportButtons } from '../../surveyor/ReportButtons';
 import { ReasonedVerb } from './ReasonedVerb';
 
 interface AuditVerbsProps {
@@ -21,6 +23,7 @@ export function AuditVerbs({ audit }: AuditVerbsProps): ReactElement {
   const writes = useAuditWrites();
   const attempt = useAttempt();
   const [isStarting, setStarting] = useState(false);
+  const { isPhone } = useLayout();
   const { id, status } = audit;
   const runnable = mayRunAudits(useActor()) ? status : null;
   const openRound = (): void => navigation.navigate('Round', { id });
@@ -43,6 +46,7 @@ export function AuditVerbs({ audit }: AuditVerbsProps): ReactElement {
             label={t('round.audit.start')}
             icon="play"
             variant="accent"
+            style={isPhone && styles.main}
             busy={isStarting}
             disabledReason={audit.questions.length === 0 ? problemText({ code: 'noQuestions' }) : null}
             onPress={start}
@@ -57,7 +61,13 @@ export function AuditVerbs({ audit }: AuditVerbsProps): ReactElement {
         </>
       )}
       {runnable === 'inProgress' && (
-        <Button label={t('round.audit.continue')} icon="play" variant="accent" onPress={openRound} />
+        <Button
+          label={t('round.audit.continue')}
+          icon="play"
+          variant="accent"
+          style={isPhone && styles.main}
+          onPress={openRound}
+        />
       )}
       {audit.startedAt && runnable !== 'inProgress' && (
         <Button
@@ -68,8 +78,18 @@ export function AuditVerbs({ audit }: AuditVerbsProps): ReactElement {
         />
       )}
       {runnable === 'inProgress' && <ReasonedVerb audit={audit} verb="cancel" />}
+      {audit.startedAt ? (
+        <ReportButtons audit={audit} />
+      ) : (
+        <Button
+          label={t('common.history')}
+          icon="clock"
+          variant="secondary"
+          onPress={() => navigation.navigate('History', { rootId: id })}
+        />
+      )}
     </Inline>
   );
 }
 
-const styles = StyleSheet.create({ verbs: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ verbs: { alignItems: 'flex-start' }, main: { width: '100%' } });
