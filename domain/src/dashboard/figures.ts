@@ -5,6 +5,5 @@ export interface DashboardFigures {
   openAudits: number;
   overdueActions: number;
   openComplaints: Record<Severity, number>;
-  overdueTraining: number;
   overdueWorkOrders: number;
 }

@@ -1,6 +1,7 @@
 import { listRoutes } from '../records/lists';
 import type { Area } from '../records/route';
 import { actionList } from './list';
+import { registerRoute } from './register';
 import { actionRoutes } from './routes';
 
-export const actionsArea: Area = { routes: [...listRoutes(actionList), ...actionRoutes] };
+export const actionsArea: Area = { routes: [...listRoutes(actionList), ...actionRoutes, registerRoute] };
