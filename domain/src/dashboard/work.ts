@@ -1,7 +1,7 @@
 import type { ActionFilter } from '../actions';
 import type { AuditFilter } from '../audits';
 import { addDays } from '../calendar';
-import type { Viewpoint } from '../records';
+import type { Id, Membership, Viewpoint } from '../records';
 
 export type AuditWork = 'unfinished' | 'due' | 'readyToClose' | 'upcoming';
 
@@ -21,3 +21,9 @@ export const ACTION_WORK = {
   toVerify: { toVerify: true },
 } as const satisfies Record<string, ActionFilter>;
 export type ActionWork = keyof typeof ACTION_WORK;
+
+/** For complaints and work orders alike. */
+export const assignedWork = ({ userId }: Membership): { open: true; assigneeId: Id } => ({
+  open: true,
+  assigneeId: userId,
+});

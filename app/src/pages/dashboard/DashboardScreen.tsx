@@ -1,3 +1,4 @@
+import { mayListAudits } from '@hqms/domain/audits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { Avatar, Screen, useFormat } from '../../components';
 import { useAppNavigation, useCanOpen } from '../../navigation';
 import { useActor, useOrganisation, useSession } from '../../services/core';
 import { space, useLayout } from '../../theme';
+import { TrendCard } from '../insights/TrendCard';
 import { Figures } from './figures/Figures';
 import { NothingYet, useHasNothing } from './NothingYet';
 import { MyWork } from './work/MyWork';
@@ -25,7 +27,7 @@ export function DashboardScreen(): ReactElement {
   const { me } = useSession();
   const hasNothing = useHasNothing();
   // On a phone the figures would push the work, which is all that most staff come for, out of view.
-  const workComesFirst = isPhone && !canOpen('Audit') && !hasNothing;
+  const workComesFirst = isPhone && !mayListAudits(actor) && !hasNothing;
 
   return (
     <Screen
@@ -46,6 +48,7 @@ export function DashboardScreen(): ReactElement {
       ) : (
         <View style={[styles.cards, isWide && styles.beside]}>
           <MyWork style={isWide && styles.work} />
+          {mayListAudits(actor) && <TrendCard style={isWide && styles.trend} />}
         </View>
       )}
       {workComesFirst && <Figures />}

@@ -1,4 +1,5 @@
 import { mayListAudits } from '@hqms/domain/audits';
+import { mayMaintain } from '@hqms/domain/maintenance';
 import { isAdmin } from '@hqms/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +7,20 @@ import { Button, Card, EmptyState, type ButtonProps } from '../../components';
 import { useAppNavigation, useCanOpen } from '../../navigation';
 import { useActionCount } from '../../services/actions';
 import { useAuditCount } from '../../services/audits';
-import { useActor, useDepartments, useIsOnline, usePeople } from '../../services/core';
+import { complaintResource } from '../../services/complaints';
+import { useActor, useCount, useDepartments, useIsOnline, usePeople } from '../../services/core';
+import { orderResource } from '../../services/maintenance';
 
 /** True once the server has said that this user can see no record at all. */
 export function useHasNothing(): boolean {
   const seesAudits = mayListAudits(useActor());
   const audits = useAuditCount({}, { enabled: seesAudits });
-  const counts = [seesAudits ? audits : 0, useActionCount({})];
+  const counts = [
+    seesAudits ? audits : 0,
+    useActionCount({}),
+    useCount(complaintResource, {}),
+    useCount(orderResource, {}),
+  ];
   return useIsOnline() && counts.every((count) => count === 0);
 }
 
@@ -21,7 +29,8 @@ export function NothingYet(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canOpen = useCanOpen();
-  const setsUp = isAdmin(useActor());
+  const actor = useActor();
+  const setsUp = isAdmin(actor);
   const hasDepartments = useDepartments().active.length > 0;
   const isAlone = usePeople().active.length < 2;
 
@@ -47,6 +56,17 @@ export function NothingYet(): ReactElement {
         label: t('dashboard.start.people'),
         icon: 'people',
         onPress: () => navigation.navigate('InviteUser'),
+      },
+    hasDepartments && {
+      label: t('complaints.new'),
+      icon: 'complaint',
+      onPress: () => navigation.navigate('ComplaintEditor'),
+    },
+    hasDepartments &&
+      mayMaintain(actor) && {
+        label: t('maintenance.addEquipment'),
+        icon: 'equipment',
+        onPress: () => navigation.navigate('EquipmentEditor'),
       },
   ];
   const offered = steps.filter((step) => step !== false);

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { Inline } from '../../../components';
 import { useActor } from '../../../services/core';
 import { space } from '../../../theme';
+import { OpenComplaints } from '../../complaints/OpenComplaints';
+import { OverdueOrders } from '../../maintenance/OverdueOrders';
 import { OpenAudits } from './OpenAudits';
 import { OverdueActions } from './OverdueActions';
 
@@ -13,6 +15,8 @@ export function Figures(): ReactElement {
     <Inline wrap gap={space.gap}>
       {mayListAudits(actor) && <OpenAudits />}
       <OverdueActions />
+      <OpenComplaints />
+      <OverdueOrders />
     </Inline>
   );
 }
