@@ -5,8 +5,8 @@ import type { Id } from '@hqms/domain/records';
 export type AuditsView = 'audits' | 'programme' | 'actions' | 'insights';
 
 export type PlanningParams = {
-  /** `checklistId` and `from` open the programme on that checklist's year. `auditId` is picked out in the list. */
-  Audits: { view?: AuditsView; checklistId?: Id; from?: Day; auditId?: Id } | undefined;
+  /** `checklistId` and `from` open the programme on that checklist's year. */
+  Audits: { view?: AuditsView; checklistId?: Id; from?: Day } | undefined;
   AuditList: { filter: AuditFilter };
   AuditEditor: { id?: Id; departmentId?: Id; checklistId?: Id; scheduledDate?: Day } | undefined;
   PlanProgramme: { checklistId?: Id } | undefined;
