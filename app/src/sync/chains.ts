@@ -5,8 +5,8 @@ import type { Journal } from './journal';
 interface Chain {
   from: number;
   to: number;
-  /** How many writes to other records have changed this one since, which may each have raised its version. */
-  sideEffects: number;
+  /** For each write to another record that has since changed this one too, the version that this one had. */
+  sideEffects: number[];
 }
 
 /** Keeps a device from conflicting with itself, without ever stepping over a colleague's version. */
@@ -34,16 +34,17 @@ export class Chains {
 
   extend(id: Id, sent: number, made: number): void {
     const chain = this.chains.get(id);
-    this.put(id, { from: chain?.to === sent ? chain.from : sent, to: made, sideEffects: 0 });
+    this.put(id, { from: chain?.to === sent ? chain.from : sent, to: made, sideEffects: [] });
   }
 
-  noteSideEffect(id: Id): void {
-    const chain = this.chains.get(id) ?? { from: 0, to: 0, sideEffects: 0 };
-    this.put(id, { ...chain, sideEffects: chain.sideEffects + 1 });
+  noteSideEffect(id: Id, version: number): void {
+    const chain = this.chains.get(id) ?? { from: 0, to: 0, sideEffects: [] };
+    this.put(id, { ...chain, sideEffects: [...chain.sideEffects, version] });
   }
 
-  sideEffectsOn(id: Id): number {
-    return this.chains.get(id)?.sideEffects ?? 0;
+  /** How many of the versions after `seen` such writes can account for. */
+  sideEffectsSince(id: Id, seen: number): number {
+    return this.chains.get(id)?.sideEffects.filter((version) => version >= seen).length ?? 0;
   }
 
   private put(id: Id, chain: Chain): void {

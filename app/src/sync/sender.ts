@@ -96,14 +96,17 @@ export class Sender {
     reply: Stored | undefined,
     askedAt: Tick,
   ): Promise<void> {
-    const { cache, chains, outbox, journal, photos, userId } = this.parts;
+    const { cache, chains, outbox, journal, photos, records, userId } = this.parts;
     const { entity, id } = entry.target;
     // Starting an audit that a colleague has started succeeds too, with a version that is theirs.
     if (sent !== null && reply?.version === sent + 1 && (reply.changedById ?? userId) === userId) {
       chains.extend(id, sent, reply.version);
     }
-    for (const effect of entry.effects)
-      if (effect.kind === 'set' && effect.id !== id) chains.noteSideEffect(effect.id);
+    for (const effect of entry.effects) {
+      const isSideEffect = effect.kind === 'set' && effect.id !== id && Object.keys(effect.values).length > 0;
+      const other = isSideEffect && records.said(effect.entity, effect.id);
+      if (other) chains.noteSideEffect(other.id, other.version);
+    }
 
     // The replay of a record that the user may no longer read holds only its id and version.
     const isRecord = reply?.updatedAt !== undefined && entity !== 'attachment';
@@ -128,7 +131,8 @@ export class Sender {
     const { entity, id } = entry.target;
     cache.absorb(entity, theirs, askedAt);
     const steps = theirs.version - sent;
-    const isOwnDoing = theirs.changedById === userId && steps > 0 && steps <= chains.sideEffectsOn(id);
+    const isOwnDoing =
+      theirs.changedById === userId && steps > 0 && steps <= chains.sideEffectsSince(id, sent);
     if (isOwnDoing) chains.extend(id, sent, theirs.version);
     await journal.flush();
     if (isOwnDoing) return;
