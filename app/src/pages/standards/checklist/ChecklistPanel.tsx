@@ -6,6 +6,7 @@ import { ParkedNotice } from '../../../components/sync/ParkedNotice';
 import { useAppNavigation } from '../../../navigation';
 import { useActor } from '../../../services/core';
 import { useStandard } from '../../../services/standards';
+import { UpdatePlanned } from '../../planning/UpdatePlanned';
 import { ButtonRow } from '../parts/ButtonRow';
 import { questionEntries } from '../parts/entries';
 import { EntryList } from '../parts/EntryList';
@@ -39,6 +40,7 @@ export function ChecklistPanel({ checklist, titled }: ChecklistPanelProps): Reac
       header={
         <>
           <ParkedNotice id={id} onEdit={() => navigation.navigate('ChecklistEditor', { id })} />
+          <UpdatePlanned checklistId={id} />
           <Card>
             {titled && (
               <Text variant="heading" role="heading" aria-level={2}>
