@@ -30,7 +30,7 @@ export function planQuestions(
   inputs: readonly QuestionInput[] | undefined,
   { standard, checklist }: PlanSources,
   earlier: readonly AuditQuestion[],
-  occasion: Occasion,
+  occasion: Pick<Occasion, 'newId'>,
 ): AuditQuestion[] {
   if (inputs && checklist) refuseField('questions', 'questionsOrChecklist');
   const chosen = checklist ? checklistQuestions({ standard, checklist }) : (inputs ?? []);

@@ -1,9 +1,11 @@
 import {
   createAudit,
   mayRunAudits,
+  pendingTally,
   planQuestions,
   requireAuditor,
   type Audit,
+  type AuditQuestion,
   type PlannedAudit,
   type PlanSources,
 } from '../audits';
@@ -11,6 +13,7 @@ import { addMonths, isDay } from '../calendar';
 import { refuseField, requireAllowed } from '../errors';
 import { requireActiveDepartment, type Department, type Person } from '../people';
 import { LIMITS, type Id, type Occasion } from '../records';
+import type { Standard } from '../standards';
 import { requireDistinct } from '../validation';
 import { repeatDates } from './dates';
 import type { NewProgramme } from './schemas';
@@ -69,6 +72,27 @@ function requirePlannable(
   });
 }
 
+/** A checklist's questions have their ids already, so this needs no occasion to make any. */
+export const questionsFromChecklist = (sources: Required<PlanSources>): AuditQuestion[] =>
+  planQuestions(undefined, sources, [], { newId: () => refuseField('questions', 'required') });
+
+/** A planned audit brought up to date with its checklist, which may have moved to another standard. */
+export function withQuestionsOf(
+  audit: PlannedAudit,
+  standard: Standard,
+  questions: AuditQuestion[],
+): PlannedAudit {
+  const { id: standardId, code: standardCode, title: standardTitle } = standard;
+  return {
+    ...audit,
+    standardId,
+    standardCode,
+    standardTitle,
+    questions,
+    tally: pendingTally(questions.length),
+  };
+}
+
 /** Department by department, each in date order. All of them share one array of questions. */
 export function planProgramme(
   input: NewProgramme,
@@ -78,7 +102,7 @@ export function planProgramme(
   requireAllowed(mayRunAudits(occasion.actor));
   requirePlannable(input, sources);
   const { standard, checklist } = sources;
-  const questions = planQuestions(undefined, sources, [], occasion);
+  const questions = questionsFromChecklist(sources);
   const programmeId = input.id ?? occasion.newId();
   const common = { title: input.title ?? checklist.title, checklistId: checklist.id, programmeId };
   const avoid = input.workingDays ? occasion.weekend : [];

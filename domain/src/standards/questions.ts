@@ -47,7 +47,7 @@ export function settleQuestions(
   inputs: readonly QuestionInput[],
   standard: Standard,
   earlier: readonly Question[],
-  { newId }: Setting,
+  { newId }: Pick<Setting, 'newId'>,
 ): Question[] {
   const clauses = new Map(standard.clauses.map((clause) => [clause.id, clause]));
   const linkedBefore = new Set(earlier.map((question) => question.clauseId));

@@ -7,11 +7,13 @@ import type { AuditsView } from '../../navigation/params/planning';
 import { useActionCount } from '../../services/actions';
 import { useAuditCount } from '../../services/audits';
 import { useActor } from '../../services/core';
+import { ActionRegister } from '../actions/ActionRegister';
+import { InsightsView } from '../insights/InsightsView';
 import { ProgrammeView } from '../planning/programme/ProgrammeView';
 import { AuditFinder } from './list/AuditFinder';
 import { FIRST_SEARCH } from './list/search';
 
-const VIEWS: readonly AuditsView[] = ['audits', 'programme'];
+const VIEWS: readonly AuditsView[] = ['audits', 'programme', 'actions', 'insights'];
 
 function useSummary(): string {
   const { t } = useTranslation();
@@ -55,6 +57,8 @@ export function AuditsScreen(): ReactElement {
       {view === 'programme' && (
         <ProgrammeView key={`${checklistId} ${from}`} checklistId={checklistId} from={from} />
       )}
+      {view === 'actions' && <ActionRegister />}
+      {view === 'insights' && <InsightsView />}
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import type { Audit } from '@hqms/domain/audits';
 import type { Id } from '@hqms/domain/records';
-import type { Checklist, Standard } from '@hqms/domain/standards';
+import { unlinked, type Checklist, type Standard } from '@hqms/domain/standards';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, confirm, FieldRow, PickerField, TextField, type Form } from '../../../components';
 import { ChecklistField } from '../ChecklistField';
-import { linkedWithin, valuesFrom, type AuditValues } from './values';
+import { valuesFrom, type AuditValues } from './values';
 
 interface SubjectCardProps {
   form: Form<AuditValues>;
@@ -45,8 +45,7 @@ export function SubjectCard({
 
   function chooseStandard(standardId: Id): void {
     if (standardId === values.standardId) return;
-    const standard = standards.find((one) => one.id === standardId);
-    form.set({ standardId, checklistId: null, questions: linkedWithin(standard, values.questions) });
+    form.set({ standardId, checklistId: null, questions: unlinked(values.questions) });
   }
 
   return (

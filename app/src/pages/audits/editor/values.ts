@@ -1,6 +1,6 @@
 import type { Day } from '@hqms/domain/calendar';
 import type { Id } from '@hqms/domain/records';
-import type { Checklist, Question, Standard } from '@hqms/domain/standards';
+import { copiedQuestions, type Checklist, type Question, type Standard } from '@hqms/domain/standards';
 import type { WholeAudit } from '../../../services/audits';
 
 export interface AuditValues {
@@ -20,18 +20,17 @@ export function valuesOf(audit: WholeAudit): AuditValues {
   return { title, standardId, checklistId: null, departmentId, leadAuditorId, scheduledDate, questions };
 }
 
-/** A question can be linked only to a clause of the audit's own standard. */
-export function linkedWithin(standard: Standard | undefined, questions: readonly Question[]): Question[] {
-  const clauseIds = new Set<Id | null>(standard?.clauses.map((clause) => clause.id)).add(null);
-  return questions.map((one) => (clauseIds.has(one.clauseId) ? one : { ...one, clauseId: null }));
-}
-
 export function valuesFrom(
   { id, title, standardId, questions }: Checklist,
   standards: readonly Standard[],
 ): Pick<AuditValues, 'title' | 'standardId' | 'checklistId' | 'questions'> {
   const standard = standards.find((one) => one.id === standardId);
-  return { title, standardId, checklistId: id, questions: linkedWithin(standard, questions) };
+  return {
+    title,
+    standardId,
+    checklistId: id,
+    questions: standard ? copiedQuestions(questions, standard) : questions,
+  };
 }
 
 export function inputOf({ checklistId, questions, ...details }: AuditValues): object {
