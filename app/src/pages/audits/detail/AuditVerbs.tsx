@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../../navigation';
 import { useAuditWrites, type WholeAudit } from '../../../services/audits';
 import { useActor } from '../../../services/core';
 import { useLayout } from '../../../theme';
+import { ChangePlan } from '../../planning/ChangePlan';
 import { ReportButtons } from '../../surveyor/ReportButtons';
 import { ReasonedVerb } from './ReasonedVerb';
 
@@ -57,7 +58,6 @@ export function AuditVerbs({ audit }: AuditVerbsProps): ReactElement {
             variant="secondary"
             onPress={() => navigation.navigate('AuditEditor', { id })}
           />
-          <ReasonedVerb audit={audit} verb="cancel" />
         </>
       )}
       {runnable === 'inProgress' && (
@@ -77,6 +77,7 @@ export function AuditVerbs({ audit }: AuditVerbsProps): ReactElement {
           onPress={openRound}
         />
       )}
+      <ChangePlan audit={audit} />
       {runnable === 'inProgress' && <ReasonedVerb audit={audit} verb="cancel" />}
       {audit.startedAt ? (
         <ReportButtons audit={audit} />
