@@ -2,14 +2,26 @@ import { extractText } from 'unpdf';
 import { form, type Client } from './client';
 import { photo, type Hospital } from './hospital';
 
+// PDF.js, which unpdf loads on first use, looks for a global that Node 20 lacks.
+if (!('Iterator' in globalThis))
+  Object.assign(globalThis, {
+    Iterator: { prototype: Object.getPrototypeOf(Object.getPrototypeOf([].values())) },
+  });
+
 /** A PDF's text, with each run of white space as one space. */
 export async function pdfText(pdf: Uint8Array) {
   const { text } = await extractText(new Uint8Array(pdf));
   return text.join(' ').replace(/\s+/g, ' ');
 }
 
+let shade = 0;
+
+/** Each photo differs from the last, since a PDF holds identical ones only once. */
 export async function attach(client: Client, ownerType: string, ownerId: string, bytes?: Buffer) {
-  return client.post('/attachments', form({ ownerType, ownerId }, bytes ?? (await photo())));
+  return client.post(
+    '/attachments',
+    form({ ownerType, ownerId }, bytes ?? (await photo('jpeg', `rgb(${(shade += 40) % 256}, 150, 170)`))),
+  );
 }
 
 export async function fix({ staff, officer }: Hospital, actionId: string, evidenceNote = 'Lock fitted') {

@@ -24,7 +24,6 @@ export const history = {
     unsent: 'Exports wait until this audit’s changes have been sent.',
   },
   seal: {
-    closed: 'Closed by {{name}}, {{time}}.',
     fingerprint: 'Fingerprint {{fingerprint}}',
     titles: {
       unsent: 'Waiting to be sealed',

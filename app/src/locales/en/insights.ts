@@ -14,7 +14,7 @@ export const insights = {
   audits_one: '{{count}} audit',
   audits_other: '{{count}} audits',
   percent: '{{score}}%',
-  showAll: 'Show all {{count}}',
+  showMore: 'Show {{count}} more',
   showFewer: 'Show fewer',
   trend: {
     title: 'Audit compliance · mean of audit scores',

@@ -27,7 +27,6 @@ export const history: typeof english = {
     unsent: 'Podrá exportar cuando se hayan enviado los cambios de esta auditoría.',
   },
   seal: {
-    closed: 'Cerrada por {{name}}, {{time}}.',
     fingerprint: 'Huella {{fingerprint}}',
     titles: {
       unsent: 'Pendiente de sellar',

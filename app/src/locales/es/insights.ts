@@ -17,7 +17,7 @@ export const insights: typeof english = {
   audits_one: '{{count}} auditoría',
   audits_other: '{{count}} auditorías',
   percent: '{{score}} %',
-  showAll: 'Ver las {{count}}',
+  showMore: 'Ver {{count}} más',
   showFewer: 'Ver menos',
   trend: {
     title: 'Cumplimiento · media de las auditorías',

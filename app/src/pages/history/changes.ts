@@ -84,6 +84,7 @@ export function changesOf({ action, diff, subject }: HistoryEntry, wording: Word
       return isWhole ? [] : [{ label: wording.t('history.changed', { label }), from: null, to: null }];
     }
     const [from, to] = [valueText(field, before, wording), valueText(field, after, wording)];
-    return from === to ? [] : [{ label, from, to }];
+    const isFirstAnswer = field === 'result' && before === 'pending';
+    return from === to ? [] : [{ label, from: isFirstAnswer ? null : from, to }];
   });
 }

@@ -32,7 +32,7 @@ export function AnswerCard({ answer }: AnswerCardProps): ReactElement {
         <Row
           icon={isFinding ? 'warning' : 'tick'}
           tone={tone}
-          title={`${answer.auditTitle} · ${department} · ${format.dayOf(answer.completedAt)}`}
+          title={`${format.dayOf(answer.completedAt)} · ${department} · ${answer.auditTitle}`}
           caption={[answer.question, answer.note].filter(Boolean).join('\n')}
           status={{ label: t(`history.values.${answer.result}`), tone }}
           onPress={() => navigation.navigate('Audit', { id: answer.auditId })}

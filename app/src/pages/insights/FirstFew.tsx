@@ -22,7 +22,7 @@ export function FirstFew<T>({ items, children }: FirstFewProps<T>): ReactElement
         <Button
           compact
           variant="quiet"
-          label={isOpen ? t('insights.showFewer') : t('insights.showAll', { count: items.length })}
+          label={isOpen ? t('insights.showFewer') : t('insights.showMore', { count: items.length - FEW })}
           onPress={() => setOpen(!isOpen)}
         />
       )}

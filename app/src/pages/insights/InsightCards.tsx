@@ -16,6 +16,9 @@ interface InsightCardsProps {
   filter: DatedFilter;
 }
 
+/** As tall as the departments beside it. */
+const TALL_CHART = 290;
+
 export function InsightCards({ scores, filter }: InsightCardsProps): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useLayout();
@@ -25,7 +28,7 @@ export function InsightCards({ scores, filter }: InsightCardsProps): ReactElemen
     <>
       <Stack style={pair}>
         <Card title={t('insights.trend.title')} gap={0} style={half}>
-          <Trend scores={scores} filter={filter} headline="period" />
+          <Trend scores={scores} filter={filter} headline="period" height={isWide ? TALL_CHART : undefined} />
         </Card>
         <Card title={t('insights.departments.title')} style={half}>
           <Departments means={scores.departments} filter={filter} />

@@ -12,6 +12,7 @@ interface TrendProps {
   filter: InsightFilter & Period;
   /** What the large figure is the mean of. */
   headline: 'latestMonth' | 'period';
+  height?: number;
 }
 
 function ChangePill({ month, change }: NonNullable<Movement['since']>): ReactElement {
@@ -26,7 +27,7 @@ function ChangePill({ month, change }: NonNullable<Movement['since']>): ReactEle
 }
 
 /** The mean score and its line by month. The figure and each point open their audits. */
-export function Trend({ scores, filter, headline }: TrendProps): ReactElement {
+export function Trend({ scores, filter, headline, height }: TrendProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
@@ -62,6 +63,7 @@ export function Trend({ scores, filter, headline }: TrendProps): ReactElement {
         label={t('insights.trend.chart')}
         points={points}
         ceiling={100}
+        height={height}
         formatValue={percent}
         onPressPoint={({ month }) => open(monthWithin(month, filter))}
       />

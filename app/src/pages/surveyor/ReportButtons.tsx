@@ -1,6 +1,7 @@
 import type { Audit } from '@hqms/domain/audits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, Inline, Stack, Text } from '../../components';
 import { useAppNavigation } from '../../navigation';
 import { space } from '../../theme';
@@ -16,7 +17,7 @@ export function ReportButtons({ audit }: ReportButtonsProps): ReactElement {
   const { share, busy, blockedBy } = useAuditExport(audit);
   const exporting = { variant: 'secondary', disabledReason: blockedBy, hideReason: true } as const;
   return (
-    <Stack gap={space.xs}>
+    <Stack gap={space.xs} style={styles.buttons}>
       <Inline wrap>
         <Button
           {...exporting}
@@ -44,3 +45,7 @@ export function ReportButtons({ audit }: ReportButtonsProps): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { maxWidth: '100%' },
+});

@@ -3,8 +3,8 @@ import { fingerprintGroups, type Seal } from '@hqms/domain/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Notice, Text, useFormat } from '../../components';
-import { usePeople, useRecordSync, type Read } from '../../services/core';
+import { Button, Notice, Text } from '../../components';
+import { useRecordSync, type Read } from '../../services/core';
 import { useSeal } from '../../services/history';
 
 interface SealStatusProps {
@@ -31,8 +31,6 @@ function stateOf({ data, error, offline }: Read<Seal>): keyof typeof LOOKS {
 /** Whether a closed audit's stored record still matches its fingerprint. */
 export function SealStatus({ audit }: SealStatusProps): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
-  const people = usePeople();
   const isClosed = audit.status === 'closed' || audit.fingerprint !== null;
   const isUnsent = useRecordSync(audit.id).waiting && audit.fingerprint === null;
   const seal = useSeal(audit.id, isClosed && !isUnsent);
@@ -40,15 +38,11 @@ export function SealStatus({ audit }: SealStatusProps): ReactElement | null {
 
   const state = isUnsent ? 'unsent' : stateOf(seal);
   const fingerprint = seal.data?.recorded ?? audit.fingerprint;
-  const closing = {
-    name: people.nameOf(audit.closedById) || t('common.unknown'),
-    time: audit.closedAt ? format.instant(audit.closedAt) : t('common.unknown'),
-  };
   return (
     <Notice
       {...LOOKS[state]}
       title={t(`history.seal.titles.${state}`)}
-      message={`${t('history.seal.closed', closing)} ${t(`history.seal.hints.${state}`)}`}
+      message={t(`history.seal.hints.${state}`)}
     >
       {fingerprint !== null && (
         <Text variant="caption" selectable style={styles.fingerprint}>
