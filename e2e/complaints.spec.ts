@@ -157,3 +157,39 @@ test('a manager takes a complaint on, and an admin reopens it', async ({ page, h
   await button(dialog(admin), 'Reopen').click();
   await expect.poll(() => hospital.admin.get(path)).toMatchObject({ status: 'investigating' });
 });
+
+test('an action raised on a complaint that was made offline follows it to the server', async ({
+  page,
+  context,
+  hospital,
+}) => {
+  await signIn(page, 'officer', 'complaints');
+  await expect(shown(page, 'No open complaints')).toBeVisible();
+  await context.setOffline(true);
+  await fillComplaint(page, 'Call bell');
+  await button(page, 'Save').click();
+  await button(page, 'Raise action').click();
+  await page.getByRole('textbox').first().fill('Test every call bell');
+  await button(page, 'Raise action').click();
+  await expect(button(page, /Test every call bell/)).toBeVisible();
+
+  await context.setOffline(false);
+  await expect
+    .poll(async () => (await hospital.manager.get('/corrective-actions')).items)
+    .toMatchObject([{ sourceType: 'complaint', sourceLabel: expect.stringMatching(/^C-\d{4}-0001$/) }]);
+});
+
+test('each Dashboard count opens a list of that many complaints', async ({ page, hospital }) => {
+  for (const severity of ['high', 'high', 'low']) await raise(hospital, { severity });
+  await hospital.officer.verb(`/complaints/${(await raise(hospital)).id}`, 'resolve', {
+    resolution: 'Done.',
+  });
+  const cards = button(page, /^Waiting time/);
+  await page.setViewportSize(PHONE);
+  await signIn(page, 'officer');
+  await button(page, '2 high').click();
+  await expect(cards).toHaveCount(2);
+  await button(page, 'Back').click();
+  await button(page, /Open complaints/).click();
+  await expect(cards).toHaveCount(3);
+});

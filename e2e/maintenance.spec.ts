@@ -118,3 +118,18 @@ test('an engineer takes equipment down and repairs it, all offline, without conf
   expect(order).toMatchObject({ status: 'completed', partsNote: 'Battery', downtimeEnd: order.completedAt });
   expect(order.downtimeStart < order.downtimeEnd).toBe(true);
 });
+
+test('the Dashboard’s overdue work orders open a list of that many', async ({ page, hospital }) => {
+  const { id: equipmentId } = await addPump(hospital);
+  await hospital.staff.post('/work-orders', { equipmentId, description: 'Not late yet' });
+  await hospital.engineer.post('/maintenance-schedules', {
+    equipmentId,
+    task: 'Calibrate',
+    intervalDays: 30,
+    nextDue: '2025-03-05',
+  });
+  await page.setViewportSize(PHONE);
+  await signIn(page, 'engineer');
+  await button(page, /Overdue work orders/).click();
+  await expect(button(page, /^Infusion pump/)).toHaveText([/Calibrate/]);
+});

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { orderListing } from '@hqms/domain/maintenance';
+import { compareBy } from '@hqms/domain/records';
+import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { closeServices, openServices } from '../src/http/server';
 import { makePreventiveOrders } from '../src/maintenance/preventive';
@@ -172,4 +175,40 @@ describe('equipment that is down', () => {
       75,
     );
   });
+});
+
+it('lists the orders that a device would list from the same records', async () => {
+  for (const [criticality, departmentId] of [
+    ['high', h.ward.id],
+    ['low', h.pharmacy.id],
+    ['high', null],
+  ]) {
+    const { id } = await register({ criticality, departmentId });
+    await schedule(id, '2025-03-04');
+    await request(id);
+    await onOrder((await request(id)).id, 'start');
+    await onOrder((await request(id)).id, 'complete', { workNote: 'Done' });
+  }
+  h.server.setNow('2025-03-04T09:00:00Z');
+  const all = (await h.admin.get('/work-orders')).items;
+  const filters = fc.record(
+    {
+      status: fc.constantFrom('requested', 'completed'),
+      assigneeId: fc.constant(h.engineer.id),
+      open: fc.boolean(),
+      overdue: fc.boolean(),
+    },
+    { requiredKeys: [] },
+  );
+  const readers = fc.constantFrom(h.officer, h.manager, h.staff, h.engineer);
+  const agrees = fc.asyncProperty(readers, filters, async (client, filter) => {
+    const viewpoint = { actor: (await client.get('/me')).membership, today: '2025-03-04', timeZone: 'UTC' };
+    const expected = all
+      .filter((order: never) => orderListing.matches(order, filter, viewpoint))
+      .sort(compareBy(orderListing.order(filter)));
+    expect((await client.get(`/work-orders?${new URLSearchParams(filter as never)}`)).items).toEqual(
+      expected,
+    );
+  });
+  await fc.assert(agrees, { seed: 6, numRuns: 60 });
 });
