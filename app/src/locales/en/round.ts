@@ -51,9 +51,6 @@ export const round = {
     dueDate: 'Due date',
     add: 'Add action',
     another: 'Another action',
-    due: 'due {{day}}',
-    verifiedOn: 'verified {{day}}',
-    statuses: { open: 'Open', submitted: 'To verify', verified: 'Verified', reopened: 'Reopened' },
   },
   withdraw: {
     title_one: 'Withdraw the corrective action?',
@@ -140,7 +137,7 @@ export const round = {
     closeBlocked_one: '{{count}} action must be verified before this audit can close.',
     closeBlocked_other: '{{count}} actions must be verified before this audit can close.',
     readyToClose: 'Ready to close: no action is waiting to be verified.',
-    closedBy: 'Closed by {{name}}, {{when}}',
+    closedBy: 'Closed by',
     closedDone: 'Audit closed',
   },
 };

@@ -53,9 +53,6 @@ export const round: typeof english = {
     dueDate: 'Fecha límite',
     add: 'Añadir acción',
     another: 'Otra acción',
-    due: 'vence el {{day}}',
-    verifiedOn: 'verificada el {{day}}',
-    statuses: { open: 'Abierta', submitted: 'Por verificar', verified: 'Verificada', reopened: 'Reabierta' },
   },
   withdraw: {
     title_one: '¿Retirar la acción correctiva?',
@@ -142,7 +139,7 @@ export const round: typeof english = {
     closeBlocked_one: 'Hay que verificar {{count}} acción antes de cerrar esta auditoría.',
     closeBlocked_other: 'Hay que verificar {{count}} acciones antes de cerrar esta auditoría.',
     readyToClose: 'Lista para cerrar: no queda ninguna acción por verificar.',
-    closedBy: 'Cerrada por {{name}}, {{when}}',
+    closedBy: 'Cerrada por',
     closedDone: 'Auditoría cerrada',
   },
 };

@@ -1,18 +1,11 @@
-import { isLate, type Audit, type AuditStatus } from '@hqms/domain/audits';
+import type { Audit } from '@hqms/domain/audits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Inline, Notice, Pill, RecordMark, Stack, Text, useFormat } from '../../../components';
-import { useDepartments, usePeople, useToday } from '../../../services/core';
-import { space, type Tone } from '../../../theme';
-
-const TONES: Record<AuditStatus, Tone> = {
-  planned: 'neutral',
-  inProgress: 'progress',
-  completed: 'warning',
-  closed: 'good',
-  cancelled: 'neutral',
-};
+import { useDepartments } from '../../../services/core';
+import { space } from '../../../theme';
+import { useAuditStatus } from '../status';
 
 interface AuditHeadingProps {
   audit: Audit;
@@ -22,10 +15,9 @@ interface AuditHeadingProps {
 export function AuditHeading({ audit, untitled }: AuditHeadingProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const people = usePeople();
-  const today = useToday();
+  const status = useAuditStatus(audit);
   const department = useDepartments().nameOf(audit.departmentId);
-  const { status, startedAt, completedAt, closedAt } = audit;
+  const { startedAt, completedAt } = audit;
 
   function when(): string {
     if (completedAt) return t('round.audit.completedOn', { day: format.dayOf(completedAt) });
@@ -47,22 +39,11 @@ export function AuditHeading({ audit, untitled }: AuditHeadingProps): ReactEleme
         </Stack>
         <Inline gap={space.xs}>
           <RecordMark id={audit.id} />
-          {isLate(audit, today) && <Pill tone="bad" icon="clock" label={t('round.audit.late')} />}
-          <Pill tone={TONES[status]} label={t(`round.audit.statuses.${status}`)} />
+          <Pill {...status} />
         </Inline>
       </Inline>
       {audit.cancelReason !== null && (
         <Notice tone="neutral" icon="cross" title={t('round.audit.cancelled')} message={audit.cancelReason} />
-      )}
-      {closedAt && (
-        <Notice
-          tone="good"
-          icon="lock"
-          message={t('round.audit.closedBy', {
-            name: people.nameOf(audit.closedById),
-            when: format.instant(closedAt),
-          })}
-        />
       )}
     </>
   );

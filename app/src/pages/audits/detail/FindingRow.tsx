@@ -1,18 +1,12 @@
-import { isOverdue, type ActionStatus, type CorrectiveAction } from '@hqms/domain/actions';
+import type { CorrectiveAction } from '@hqms/domain/actions';
 import type { AuditItem } from '@hqms/domain/audits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, useFormat, type PillProps } from '../../../components';
+import { Row, useFormat } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
-import { usePeople, useToday } from '../../../services/core';
+import { usePeople } from '../../../services/core';
 import type { Tone } from '../../../theme';
-
-const TONES: Record<ActionStatus, Tone> = {
-  open: 'neutral',
-  submitted: 'warning',
-  verified: 'good',
-  reopened: 'bad',
-};
+import { useActionLook } from '../../actions/useActionLook';
 
 interface FindingRowProps {
   item: AuditItem;
@@ -23,39 +17,51 @@ interface FindingRowProps {
 
 export function FindingRow({ item, action, earlierFailures }: FindingRowProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useAppNavigation();
-  const people = usePeople();
-  const today = useToday();
-  const isFixed = action?.status === 'verified';
-
-  function status(): PillProps {
-    if (!action) return { tone: 'bad', label: t('round.audit.noAction') };
-    const label = t(`round.action.statuses.${action.status}`);
-    if (!isOverdue(action, today)) return { tone: TONES[action.status], label };
-    return { tone: 'bad', icon: 'clock', label: `${label} · ${t('common.overdue')}` };
-  }
-  const facts = [
-    t(`round.grades.${item.grade}`),
-    earlierFailures > 0 && t('round.audit.failedRunning', { count: earlierFailures + 1 }),
-    action && people.nameOf(action.ownerId),
-    action?.verifiedAt && t('round.action.verifiedOn', { day: format.dayOf(action.verifiedAt) }),
-    action && !isFixed && t('round.action.due', { day: format.day(action.dueDate) }),
-  ];
-  const gradeTone = item.grade === 'minor' ? 'warning' : 'bad';
-
+  const tone = item.grade === 'minor' ? 'warning' : 'bad';
+  const grade = t(`round.grades.${item.grade}`);
+  const gravity =
+    earlierFailures > 0
+      ? `${grade} · ${t('round.audit.failedRunning', { count: earlierFailures + 1 })}`
+      : grade;
+  if (action) return <ActedOn question={item.question} {...{ action, gravity, tone }} />;
   return (
     <Row
-      icon={isFixed ? 'tick' : 'warning'}
-      tone={isFixed ? 'good' : gradeTone}
+      icon="warning"
+      tone={tone}
       title={item.question}
-      caption={[facts.filter(Boolean).join(' · '), action?.description].filter(Boolean).join('\n')}
-      status={status()}
-      onPress={() =>
-        action
-          ? navigation.navigate('Action', { id: action.id })
-          : navigation.navigate('Round', { id: item.auditId, itemId: item.id })
-      }
+      caption={gravity}
+      status={{ tone: 'bad', label: t('round.audit.noAction') }}
+      onPress={() => navigation.navigate('Round', { id: item.auditId, itemId: item.id })}
+    />
+  );
+}
+
+interface ActedOnProps {
+  question: string;
+  action: CorrectiveAction;
+  gravity: string;
+  tone: Tone;
+}
+
+function ActedOn({ question, action, gravity, tone }: ActedOnProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const owner = usePeople().nameOf(action.ownerId);
+  const { status } = useActionLook(action);
+  const { verifiedAt } = action;
+  const when = verifiedAt
+    ? t('actions.verifiedOn', { day: format.dayOf(verifiedAt) })
+    : t('actions.due', { day: format.day(action.dueDate) });
+  return (
+    <Row
+      icon={verifiedAt ? 'tick' : 'warning'}
+      tone={verifiedAt ? 'good' : tone}
+      title={question}
+      caption={`${gravity} · ${owner} · ${when}\n${action.description}`}
+      status={status}
+      onPress={() => navigation.navigate('Action', { id: action.id })}
     />
   );
 }

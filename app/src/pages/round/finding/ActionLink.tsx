@@ -17,8 +17,8 @@ export function ActionLink({ action }: { action: CorrectiveAction }): ReactEleme
   const owner = usePeople().nameOf(action.ownerId);
   const standing =
     action.status === 'open'
-      ? t('round.action.due', { day: format.day(action.dueDate) })
-      : t(`round.action.statuses.${action.status}`);
+      ? t('actions.due', { day: format.day(action.dueDate) })
+      : t(`actions.statuses.${action.status}`);
   return (
     <Pressable onPress={() => navigation.navigate('Action', { id: action.id })} style={styles.link}>
       <Icon name="action" tone="accent" />
