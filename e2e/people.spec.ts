@@ -1,5 +1,6 @@
 import {
   button,
+  choose,
   dialog,
   expect,
   expectAccessible,
@@ -89,6 +90,22 @@ test('a deactivated person is told to ask for access, and gets in again once rea
   await expect(button(page, 'Deactivate')).toBeVisible();
   await button(his, 'Retry').click();
   await expect(his.getByRole('heading', { name: 'Sam Staff' })).toBeVisible();
+});
+
+test('deactivating the owner of two open actions says so, and hands them on', async ({ page, hospital }) => {
+  await hospital.answeredAudit(['nonCompliant', 'nonCompliant']);
+  await signIn(page, 'admin', `users/${hospital.staff.id}`);
+  await button(page, 'Deactivate').click();
+  await expect(dialog(page)).toContainText('2 open actions');
+  await button(dialog(page), 'Deactivate').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await choose(page, 'New owner', /Max Manager/);
+  await button(page, 'Hand over').click();
+  await expect(page.getByText('Work handed over')).toBeVisible();
+  expect((await hospital.admin.get(`/corrective-actions?ownerId=${hospital.manager.id}`)).items).toHaveLength(
+    2,
+  );
 });
 
 test('a reset gives a new code and voids the password', async ({ page, hospital }) => {

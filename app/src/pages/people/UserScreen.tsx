@@ -5,6 +5,7 @@ import { Card, FormScreen, LoadedScreen, Notice, TextField, toast, useForm } fro
 import { useAppNavigation, useParams } from '../../navigation';
 import { useRecord } from '../../services/core';
 import { usePeopleWrites, userResource } from '../../services/people';
+import { HandOver } from '../planning/handover/HandOver';
 import { AccessCard } from './AccessCard';
 import { RoleCard } from './RoleCard';
 import { useConnectionReason } from './useConnectionReason';
@@ -39,6 +40,7 @@ function UserForm({ user }: { user: User }): ReactElement {
       {!user.active && (
         <Notice icon="lock" message={t('people.users.wasDeactivated', { name: user.displayName })} />
       )}
+      {!user.active && <HandOver userId={user.id} />}
       <Card>
         <TextField
           label={t('people.users.name')}
