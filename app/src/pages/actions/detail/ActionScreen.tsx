@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Loaded, Screen } from '../../../components';
 import { useAppNavigation, useParams } from '../../../navigation';
 import { useAction } from '../../../services/actions';
-import { useDepartments } from '../../../services/core';
 import { useLayout } from '../../../theme';
 import { ActionCards } from './ActionCards';
 
@@ -12,9 +11,8 @@ export function ActionScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { isWide } = useLayout();
   const read = useAction(useParams<'Action'>().id);
-  const department = useDepartments().nameOf(read.data?.departmentId);
   return (
-    <Screen title={t('actions.one')} subtitle={department} narrow={!isWide}>
+    <Screen title={t('actions.one')} narrow={!isWide}>
       <Loaded read={read}>
         {(action) => (
           <ActionCards action={action} inColumns={isWide} onWithdrawn={() => navigation.goBack()} />

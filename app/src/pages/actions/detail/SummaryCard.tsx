@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Fact, Facts, Inline, Pill, RecordMark, Stack, Text, useFormat } from '../../../components';
-import { usePeople, useToday } from '../../../services/core';
+import { useDepartments, usePeople, useToday } from '../../../services/core';
 import { useActionLook } from '../useActionLook';
 import { ActionVerbs } from './ActionVerbs';
 
@@ -18,6 +18,7 @@ export function SummaryCard({ action, onWithdrawn }: SummaryCardProps): ReactEle
   const format = useFormat();
   const today = useToday();
   const owner = usePeople().get(action.ownerId);
+  const department = useDepartments().nameOf(action.departmentId);
   const { status } = useActionLook(action);
   const isLate = isOverdue(action, today);
   const isOwnerless = owner?.active === false && action.status !== 'verified';
@@ -34,7 +35,9 @@ export function SummaryCard({ action, onWithdrawn }: SummaryCardProps): ReactEle
             {action.description}
           </Text>
           <Text variant="caption">
-            {[t(`actions.sources.${action.sourceType}`), action.sourceLabel].filter(Boolean).join(' · ')}
+            {[t(`actions.sources.${action.sourceType}`), action.sourceLabel, department]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Stack>
         <RecordMark id={action.id} />
