@@ -1,7 +1,7 @@
 import { mayRunAudits } from '@hqms/domain/audits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Inline, useAttempt } from '../../../components';
 import { useProblemText } from '../../../locales';
 import { useAppNavigation } from '../../../navigation';
@@ -80,7 +80,9 @@ export function AuditVerbs({ audit }: AuditVerbsProps): ReactElement {
       <ChangePlan audit={audit} />
       {runnable === 'inProgress' && <ReasonedVerb audit={audit} verb="cancel" />}
       {audit.startedAt ? (
-        <ReportButtons audit={audit} />
+        <View style={styles.reports}>
+          <ReportButtons audit={audit} />
+        </View>
       ) : (
         <Button
           label={t('common.history')}
@@ -93,4 +95,8 @@ export function AuditVerbs({ audit }: AuditVerbsProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ verbs: { alignItems: 'flex-start' }, main: { width: '100%' } });
+const styles = StyleSheet.create({
+  verbs: { alignItems: 'flex-start' },
+  reports: { maxWidth: '100%' },
+  main: { width: '100%' },
+});

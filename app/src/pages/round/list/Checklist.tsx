@@ -8,6 +8,7 @@ import { itemResource } from '../../../services/audits';
 import { useHeldChildren } from '../../../services/core';
 import { useRound, useView } from '../state/context';
 import { linesOf, type Line } from '../state/outline';
+import type { ViewState } from '../state/view';
 import { ItemRow } from './ItemRow';
 import { SectionHeading } from './SectionHeading';
 
@@ -29,31 +30,37 @@ export function Checklist(): ReactElement {
   // Items only ever join or leave at the end, and an answer moves none of them.
   // eslint-disable-next-line react-hooks/exhaustive-deps
   const lines = useMemo(() => linesOf(items, only), [items.length, items.at(-1)?.id, only]);
-  return <Lines lines={lines} />;
+  return <Lines lines={lines} only={only} />;
 }
 
-const Lines = memo(function Lines({ lines }: { lines: readonly Line[] }): ReactElement {
+interface LinesProps {
+  lines: readonly Line[];
+  /** The filter that `lines` were made with. */
+  only: ViewState['only'];
+}
+
+const Lines = memo(function Lines({ lines, only }: LinesProps): ReactElement {
   const { t } = useTranslation();
   const { view } = useRound().controller;
   const list = useRef<FlashListRef<Line>>(null);
   const [isLoaded, setLoaded] = useState(false);
   const paddingBottom = useFloatingGap() + DOCK_CLEARANCE;
 
+  const reached = useRef<ViewState['target']>(null);
   useEffect(() => {
-    let reached: object | null = null;
     function follow(): void {
       const { target } = view.state;
-      if (!isLoaded || !target || target === reached) return;
+      if (!isLoaded || !target || target === reached.current || only !== view.state.only) return;
       const index = lines.findIndex((line) => line.key === target.key);
       // A line that is not there yet is scrolled to when the list next changes.
       if (index < 0) return;
-      reached = target;
+      reached.current = target;
       const viewOffset = lines[index]?.kind === 'item' ? -LEAD_IN : 0;
       void list.current?.scrollToIndex({ index, viewOffset, animated: false });
     }
     follow();
     return view.subscribe(follow);
-  }, [view, lines, isLoaded]);
+  }, [view, lines, only, isLoaded]);
 
   const followSection = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<Line>[] }) => {
