@@ -34,7 +34,7 @@ test('acceptance check 2: completing an audit', async ({ page, hospital }) => {
   await page.reload();
   await button(page, 'Close audit').click();
   await button(dialog(page), 'Close audit').click();
-  await expect(shown(page, /^Closed by Olga Officer/).first()).toBeVisible();
+  await expect(shown(page, /^Closed by Olga Officer/)).toBeVisible();
   await expect.poll(stored).toMatchObject({ status: 'closed', closedById: officer.id });
   await expectAccessible(page);
 });

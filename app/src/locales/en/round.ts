@@ -137,7 +137,7 @@ export const round = {
     closeBlocked_one: '{{count}} action must be verified before this audit can close.',
     closeBlocked_other: '{{count}} actions must be verified before this audit can close.',
     readyToClose: 'Ready to close: no action is waiting to be verified.',
-    closedBy: 'Closed by',
+    closedBy: 'Closed by {{name}}, {{when}}',
     closedDone: 'Audit closed',
   },
 };

@@ -139,7 +139,7 @@ export const round: typeof english = {
     closeBlocked_one: 'Hay que verificar {{count}} acción antes de cerrar esta auditoría.',
     closeBlocked_other: 'Hay que verificar {{count}} acciones antes de cerrar esta auditoría.',
     readyToClose: 'Lista para cerrar: no queda ninguna acción por verificar.',
-    closedBy: 'Cerrada por',
+    closedBy: 'Cerrada por {{name}}, {{when}}',
     closedDone: 'Auditoría cerrada',
   },
 };

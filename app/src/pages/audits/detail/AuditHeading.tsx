@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Inline, Notice, Pill, RecordMark, Stack, Text, useFormat } from '../../../components';
-import { useDepartments } from '../../../services/core';
+import { useDepartments, usePeople } from '../../../services/core';
 import { space } from '../../../theme';
 import { useAuditStatus } from '../status';
 
@@ -15,9 +15,10 @@ interface AuditHeadingProps {
 export function AuditHeading({ audit, untitled }: AuditHeadingProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const people = usePeople();
   const status = useAuditStatus(audit);
   const department = useDepartments().nameOf(audit.departmentId);
-  const { startedAt, completedAt } = audit;
+  const { startedAt, completedAt, closedAt } = audit;
 
   function when(): string {
     if (completedAt) return t('round.audit.completedOn', { day: format.dayOf(completedAt) });
@@ -42,6 +43,14 @@ export function AuditHeading({ audit, untitled }: AuditHeadingProps): ReactEleme
           <Pill {...status} />
         </Inline>
       </Inline>
+      {closedAt && (
+        <Text variant="strong">
+          {t('round.audit.closedBy', {
+            name: people.nameOf(audit.closedById),
+            when: format.instant(closedAt),
+          })}
+        </Text>
+      )}
       {audit.cancelReason !== null && (
         <Notice tone="neutral" icon="cross" title={t('round.audit.cancelled')} message={audit.cancelReason} />
       )}

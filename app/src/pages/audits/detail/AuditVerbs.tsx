@@ -73,6 +73,7 @@ export function AuditVerbs({ audit }: AuditVerbsProps): ReactElement {
         <Button
           label={t('round.audit.viewChecklist')}
           icon="checklist"
+          style={isPhone && styles.main}
           variant="secondary"
           onPress={openRound}
         />

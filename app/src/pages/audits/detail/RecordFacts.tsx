@@ -29,7 +29,7 @@ export function FactsCard({ audit }: FactsProps): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
   const people = usePeople();
-  const { startedAt, completedAt, closedAt, conclusion, previous } = audit;
+  const { startedAt, completedAt, conclusion, previous } = audit;
   return (
     <Card title={t('round.audit.record')}>
       <PlanFacts audit={audit}>
@@ -38,12 +38,6 @@ export function FactsCard({ audit }: FactsProps): ReactElement {
           <Fact
             label={t('round.audit.completedBy')}
             value={`${people.nameOf(audit.completedById)}, ${format.instant(completedAt)}`}
-          />
-        )}
-        {closedAt && (
-          <Fact
-            label={t('round.audit.closedBy')}
-            value={`${people.nameOf(audit.closedById)}, ${format.instant(closedAt)}`}
           />
         )}
       </PlanFacts>
