@@ -22,7 +22,8 @@ export function EntryCard({ entry, showsSubject, wording }: EntryCardProps): Rea
   const { text, icon, tone } = headlineOf(entry, wording);
   const isLate = Date.parse(entry.at) - Date.parse(entry.occurredAt) > PROMPT_MS;
   return (
-    <Card style={styles.card}>
+    // Nothing in the list is a button, so without a stop here a keyboard could not scroll it.
+    <Card role="article" tabIndex={0} style={styles.card}>
       <IconWell icon={icon} tone={tone} />
       <Stack fill gap={space.xs}>
         <Inline spread wrap gap={space.xs}>
