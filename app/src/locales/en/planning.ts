@@ -1,5 +1,6 @@
 export const planning = {
   planProgramme: 'Plan programme',
+  planAudits: 'Plan audits',
   more: 'and {{count}} more',
   workingDays: 'Keep repeats off weekends',
   workingDaysHint: 'A repeat that falls on the weekend moves to the nearest working day of its month.',
@@ -16,7 +17,7 @@ export const planning = {
     planHere: 'Plan an audit',
     states: {
       late: 'late',
-      inProgress: 'in progress',
+      inProgress: 'started',
       planned: 'planned',
       done: 'scored',
       unscored: 'no score',

@@ -2,6 +2,7 @@ import type { planning as english } from '../en/planning';
 
 export const planning: typeof english = {
   planProgramme: 'Planificar programa',
+  planAudits: 'Planificar auditorías',
   more: 'y {{count}} más',
   workingDays: 'Evitar fines de semana',
   workingDaysHint: 'Una repetición que cae en fin de semana pasa al día hábil más cercano de su mes.',

@@ -35,7 +35,7 @@ export function AuditsScreen(): ReactElement {
   const [search, setSearch] = useState(FIRST_SEARCH);
   const plan =
     view === 'programme'
-      ? { label: t('planning.planProgramme'), onPress: () => navigation.navigate('PlanProgramme') }
+      ? { label: t('planning.planAudits'), onPress: () => navigation.navigate('PlanProgramme') }
       : { label: t('audits.plan'), onPress: () => navigation.navigate('AuditEditor') };
 
   return (

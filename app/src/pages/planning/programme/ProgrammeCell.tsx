@@ -11,7 +11,7 @@ import { colors, radius, scoreTone, tones, type Tone } from '../../../theme';
 interface ProgrammeCellProps {
   department: Department;
   cell: GridCell;
-  /** There is room for a number, and hardly for a word. */
+  /** There is room for short words only, in small type. */
   isTight: boolean;
   mayPlan: boolean;
   onOpen: (departmentId: Id, cell: GridCell) => void;
@@ -53,7 +53,7 @@ function useFace({ audits, state, total, score }: GridCell, isTight: boolean): F
   if (state === 'inProgress')
     return { figure: `${answeredIn(audit.tally)}/${totalOf(audit.tally)}`, word, tone };
   const date = Number(audit.scheduledDate.slice(-2));
-  return { figure: isTight ? String(date) : `${date} ${format.month(audit.scheduledDate)}`, word, tone };
+  return { figure: `${date} ${format.month(audit.scheduledDate)}`, word, tone };
 }
 
 export function ProgrammeCell({

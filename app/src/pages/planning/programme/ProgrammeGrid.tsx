@@ -18,7 +18,7 @@ interface ProgrammeGridProps {
 }
 
 const NAME_WIDTH = { phone: 96, tight: 116, wide: 170 };
-/** Under this width a cell has no room for the name of its month. */
+/** Under this width a cell needs smaller type. */
 const ROOMY_CELL = 70;
 
 const keyOf = (row: GridRow): string => row.department.id;
