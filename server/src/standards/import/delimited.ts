@@ -1,9 +1,9 @@
 import { Refusal } from '@hqms/domain/errors';
 import { LIMITS } from '@hqms/domain/records';
 import { findHeader, hasText, LEADING_ROWS, type Sheet } from '@hqms/domain/standards';
-import chardet from 'chardet';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { withoutFormulaGuard } from '../../files/csv';
 import { requireCellsWithinLimit, requireRowsWithinLimit } from './limits';
 
@@ -12,6 +12,9 @@ const SEPARATORS = ['\t', ';', ',', '|'];
 const SAMPLE_CHARACTERS = 200_000;
 /** Without a header, this share of the rows must split alike for a separator to count. */
 const EVEN_SHARE = 0.6;
+
+/** What spreadsheets save. Offered every encoding, the detector mistakes a short text with one accent. */
+const ENCODINGS = 'utf-8 utf-16 utf-16-le utf-16-be cp1252 cp1251 cp1253 cp1256 gb18030 cp932'.split(' ');
 
 const LAYOUT: Options = { record_delimiter: ['\r\n', '\n', '\r'], relax_column_count: true };
 // eslint-disable-next-line no-control-regex
@@ -69,8 +72,9 @@ function requireEvenRows(rows: string[][]): void {
 
 /** CSV, tab-separated text or pasted cells, in whichever encoding and with whichever separator. */
 export function readDelimited(bytes: Buffer): Sheet {
-  const encoding = chardet.detect(bytes) ?? '';
-  if (!iconv.encodingExists(encoding)) throw new Refusal('importNotATable');
+  const options = { includeEncodings: ENCODINGS, maxBytes: bytes.length, compatNames: false };
+  const { encoding } = chardet.detect(bytes, options);
+  if (!encoding || !iconv.encodingExists(encoding)) throw new Refusal('importNotATable');
   const decoded = iconv.decode(bytes, encoding);
   if (OTHER_FORMAT.test(decoded)) throw new Refusal('importNotATable');
 

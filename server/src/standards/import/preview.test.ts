@@ -64,6 +64,17 @@ describe('delimited text', () => {
     }
   });
 
+  it.each(['¿Está limpia la habitación de los pacientes que se van?', 'Niño', 'Staff’s arms', 'At 2 °C'])(
+    'reads the few accents in %s',
+    async (text) => {
+      for (const encoding of ['utf8', 'win1252']) {
+        expect(await itemsOf(iconv.encode(`ref,pregunta\n1,${text}`, encoding))).toEqual([
+          [null, '1', text, null],
+        ]);
+      }
+    },
+  );
+
   it('keeps a pasted column whole, commas and quotes included', async () => {
     const lines = ['Sinks are clear, clean and dry', '"Clean" stickers are dated, too'];
     for (const text of [lines.join('\n'), ['Question', ...lines].join('\n')]) {
