@@ -9,7 +9,7 @@ interface WorkListProps<T> {
   describe: (item: T) => { title: string; caption: string };
 }
 
-const AT_FIRST = 3;
+const AT_FIRST = 2;
 const AT_A_TIME = 50;
 
 export function WorkList<T extends { id: string }>({
