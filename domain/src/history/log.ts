@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
 import type { Instant } from '../calendar';
 import { ENTITIES, type Entity } from '../entities';
-import { isQualityRole, oversees, type Id, type Membership } from '../records';
+import type { Id, Membership } from '../records';
 import { field } from '../validation';
 
 /** The fields that a change touched. A new record has no `old`, and a removed one no `new`. */
@@ -33,15 +33,6 @@ export interface LogEntry {
 export const MAINTENANCE_ENTITIES: readonly Entity[] = ['equipment', 'maintenanceSchedule', 'workOrder'];
 
 export const mayListHistory = (actor: Membership): boolean => actor.role !== 'staff';
-
-export function mayReadLogEntry(
-  actor: Membership,
-  entry: Pick<LogEntry, 'entity' | 'departmentId'>,
-): boolean {
-  if (isQualityRole(actor)) return true;
-  if (actor.role === 'engineer') return MAINTENANCE_ENTITIES.includes(entry.entity);
-  return oversees(actor, entry.departmentId);
-}
 
 export const logFilterSchema = field.shape({
   entity: field.choice(ENTITIES),
