@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Hospital } from '../server/test/support';
 import {
   addPhotos,
   button,
@@ -47,10 +48,13 @@ async function goOffline(page: Page) {
   await page.context().setOffline(true);
 }
 
-/** Closes the tab without letting it tidy up, and opens the same address in a new one. */
-async function killed(page: Page) {
+/**
+ * Closes the tab without letting it tidy up, and opens the same address in a new one. The server is down
+ * meanwhile, because a request can slip past Chromium's offline mode while a tab closes.
+ */
+async function killed(page: Page, { server }: Hospital) {
   const address = page.url();
-  await page.close();
+  await server.restart(() => page.close());
   const next = await page.context().newPage();
   await next.goto(address);
   return next;
@@ -77,7 +81,7 @@ test('a whole audit is done offline, through two kills, and reaches a second dev
   await textbox(row(page, 2), 'Note').pressSequentially('Door found op');
   await stored(page, 'Door found op');
 
-  page = await killed(page);
+  page = await killed(page, hospital);
   await expect(choice(page, 1, 'Compliant')).toBeChecked();
   await expect(textbox(row(page, 2), 'Note')).toHaveValue('Door found op');
   await expect(row(page, 2).locator('img[src^="blob:"]')).toBeVisible();
@@ -89,7 +93,7 @@ test('a whole audit is done offline, through two kills, and reaches a second dev
   await button(dialog(page), 'Complete audit').click();
   await expect(mark(page, kept(9))).toBeVisible();
 
-  page = await killed(page);
+  page = await killed(page, hospital);
   await mark(page, kept(9)).click();
   await expect(shown(page, 'Answered “Question 2” in Medicines storage, Ward 4')).toBeVisible();
   await expectAccessible(page);
@@ -271,7 +275,7 @@ test('after a kill, 40 answers of 60 are there and are sent', async ({ page, hos
     await answer(page, number, 'Compliant');
   }
 
-  page = await killed(page);
+  page = await killed(page, hospital);
   await expect(shown(page, '20 items pending')).toBeVisible();
   await page.context().setOffline(false);
   await expect(mark(page, 'Up to date')).toBeVisible();
