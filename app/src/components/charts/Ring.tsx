@@ -31,7 +31,15 @@ export const Ring = memo(function Ring(props: RingProps): ReactElement {
 
 const thicknessAt = (size: number): number => Math.round(size / 10.5);
 
-const Arc = memo(function Arc({ share, tone, size }: { share: number; tone: Tone; size: number }): ReactElement {
+const Arc = memo(function Arc({
+  share,
+  tone,
+  size,
+}: {
+  share: number;
+  tone: Tone;
+  size: number;
+}): ReactElement {
   const strokeWidth = thicknessAt(size);
   const centre = size / 2;
   const circle = { cx: centre, cy: centre, r: centre - strokeWidth / 2, strokeWidth, fill: 'none' };
@@ -40,7 +48,12 @@ const Arc = memo(function Arc({ share, tone, size }: { share: number; tone: Tone
     <Svg aria-hidden width={size} height={size} style={styles.drawing}>
       <Circle {...circle} stroke={colors.hairline} />
       {share > 0 && (
-        <Circle {...circle} stroke={tones[tone].fill} strokeLinecap="round" strokeDasharray={`${length * share} ${length}`} />
+        <Circle
+          {...circle}
+          stroke={tones[tone].fill}
+          strokeLinecap="round"
+          strokeDasharray={`${length * share} ${length}`}
+        />
       )}
     </Svg>
   );

@@ -29,6 +29,7 @@ export function ReportButtons({ audit }: ReportButtonsProps): ReactElement {
         {audit.tally.nonCompliant > 0 && (
           <Button
             {...exporting}
+            icon="download"
             label={t('history.exports.findings')}
             busy={busy === 'findings'}
             onPress={() => share('findings')}
