@@ -50,6 +50,6 @@ export class JobPool {
   }
 
   async close(): Promise<void> {
-    await this.pool?.destroy();
+    await this.pool?.close();
   }
 }
