@@ -1,4 +1,4 @@
-const MEGABYTE = 1_048_576;
+export const MEGABYTE = 1_048_576;
 
 export const LIMITS = {
   titleMin: 3,

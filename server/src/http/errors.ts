@@ -1,5 +1,5 @@
 import { Refusal, statusOf } from '@hqms/domain/errors';
-import { LIMITS } from '@hqms/domain/records';
+import { LIMITS, MEGABYTE } from '@hqms/domain/records';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDuplicate } from '../db/engines';
 
@@ -8,7 +8,7 @@ function refusalFor(error: FastifyError): Refusal {
   if (isDuplicate(error)) return new Refusal('duplicate');
   const status = error.statusCode ?? 500;
   if (status === 413)
-    return new Refusal('tooLarge', { params: { limit: `${LIMITS.jsonBytes / 1_048_576} MB` } });
+    return new Refusal('tooLarge', { params: { limit: `${LIMITS.jsonBytes / MEGABYTE} MB` } });
   if (status === 415) return new Refusal('unsupportedType');
   return new Refusal(status < 500 ? 'unreadable' : 'serverFault');
 }

@@ -1,5 +1,6 @@
 import type {} from '@fastify/multipart';
 import { Refusal, refuseField } from '@hqms/domain/errors';
+import { MEGABYTE } from '@hqms/domain/records';
 import { parse } from '@hqms/domain/validation';
 import type { AnyObjectSchema, InferType } from 'yup';
 import type { Call } from './route';
@@ -11,7 +12,6 @@ export interface Upload<Fields> {
 }
 
 const FORM_LIMITS = { files: 1, fields: 10, fieldSize: 10_000, parts: 11 };
-const MEGABYTE = 1_048_576;
 
 /** Reads a multipart form of text fields and one `file`. */
 export async function uploadOf<S extends AnyObjectSchema>(

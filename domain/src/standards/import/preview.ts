@@ -1,5 +1,5 @@
 import { Refusal, refuseField } from '../../errors';
-import { fold, LIMITS } from '../../records';
+import { fold, LIMITS, MEGABYTE } from '../../records';
 import { field } from '../../validation';
 import { columnLetters, excerpt } from './cells';
 import { findHeader, hasText, LEADING_COLUMNS, LEADING_ROWS, suggestColumns, type Header } from './header';
@@ -20,7 +20,6 @@ interface Candidate {
   header: Header | null;
 }
 
-const MEGABYTE = 1_048_576;
 /** The ids and field names that go with each item when it is saved. */
 const BYTES_PER_SAVED_ITEM = 150;
 

@@ -1,9 +1,8 @@
 import { text } from 'node:stream/consumers';
 import { Refusal } from '@hqms/domain/errors';
-import { LIMITS } from '@hqms/domain/records';
+import { LIMITS, MEGABYTE } from '@hqms/domain/records';
 import yauzl, { type Entry } from 'yauzl';
 
-const MEGABYTE = 1_048_576;
 const MOST_PARTS = 5_000;
 
 /** The XML parts of a workbook by path. Sizes are added up before anything is unpacked, and yauzl holds each part to its size. */

@@ -1,5 +1,5 @@
 import { Refusal } from '@hqms/domain/errors';
-import { LIMITS } from '@hqms/domain/records';
+import { LIMITS, MEGABYTE } from '@hqms/domain/records';
 import {
   tickedItems,
   type ImportedItem,
@@ -44,7 +44,6 @@ export interface Review extends Reading {
   startAgain: () => void;
 }
 
-const MEGABYTE = 1_048_576;
 /** Tells the server that pasted text is UTF-8, so that it need not guess. */
 const BYTE_ORDER_MARK = '\ufeff';
 
