@@ -4,6 +4,9 @@ import { log } from './migrations/002-log';
 import { audits } from './migrations/003-audits';
 import { complaints } from './migrations/004-complaints';
 import { maintenance } from './migrations/005-maintenance';
+import { documents } from './migrations/006-documents';
+import { training } from './migrations/007-training';
+import { indexes } from './migrations/008-indexes';
 import { builderFor, type Builder } from './migrations/builder';
 import type { Db } from './open';
 
@@ -14,6 +17,9 @@ const STEPS: Record<string, (builder: Builder) => Promise<void>> = {
   '003-audits': audits,
   '004-complaints': complaints,
   '005-maintenance': maintenance,
+  '006-documents': documents,
+  '007-training': training,
+  '008-indexes': indexes,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -3,11 +3,13 @@ import type { Attachment } from '@hqms/domain/attachments';
 import type { Audit, AuditItem } from '@hqms/domain/audits';
 import type { Instant } from '@hqms/domain/calendar';
 import type { Complaint } from '@hqms/domain/complaints';
+import type { Acknowledgement, ControlledDocument, DocumentVersion } from '@hqms/domain/documents';
 import type { LogEntry } from '@hqms/domain/history';
 import type { Equipment, MaintenanceSchedule, WorkOrder } from '@hqms/domain/maintenance';
 import type { Department, Organisation, User } from '@hqms/domain/people';
 import type { Id } from '@hqms/domain/records';
 import type { Checklist, Standard } from '@hqms/domain/standards';
+import type { TrainingAssignment, TrainingProgram } from '@hqms/domain/training';
 import type { Generated } from 'kysely';
 
 type Column<Value> = Value extends boolean ? number : Value extends object ? string : Value;
@@ -59,6 +61,11 @@ export interface Schema {
   };
   correctiveActions: Row<CorrectiveAction>;
   attachments: Row<Attachment> & { sha256: string };
+  documents: Row<ControlledDocument>;
+  documentVersions: Row<DocumentVersion>;
+  acknowledgements: Row<Acknowledgement>;
+  trainingPrograms: Row<TrainingProgram>;
+  trainingAssignments: Row<TrainingAssignment>;
   complaints: Row<Complaint>;
   /** The last reference given out in each year. */
   complaintCounters: { year: number; last: number };

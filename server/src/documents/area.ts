@@ -1,0 +1,3 @@
+import type { Area } from '../records/route';
+
+export const documentsArea: Area = { routes: [] };

@@ -1,0 +1,3 @@
+import type { Area } from '../records/route';
+
+export const trainingArea: Area = { routes: [] };
