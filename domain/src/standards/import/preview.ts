@@ -117,6 +117,7 @@ export function previewImport(sheets: readonly Sheet[], options: ImportOptions):
     ...reading,
     sheet: chosen.sheet.name,
     sheets: candidates.map(({ sheet, header }) => ({ name: sheet.name, hasHeader: header !== null })),
+    legacyEncoding: chosen.sheet.legacyEncoding ?? false,
     headerRow: chosen.header && chosen.header.index + 1,
     columns,
     samples: sampleColumns(chosen),

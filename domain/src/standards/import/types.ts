@@ -45,6 +45,7 @@ export interface Sheet {
   rows: string[][];
   merges: Merge[];
   hidden: boolean;
+  legacyEncoding?: boolean;
 }
 
 /** `row` counts from 1, as a spreadsheet does. */
@@ -91,6 +92,8 @@ export interface ImportPreview extends TableReading {
   sheet: string;
   /** Every sheet with text. One with a header may hold questions of its own. */
   sheets: { name: string; hasHeader: boolean }[];
+  /** The file is not Unicode. Such a file does not name its encoding, so a lone accent may be misread. */
+  legacyEncoding: boolean;
   headerRow: number | null;
   columns: Columns;
   samples: ColumnSample[];

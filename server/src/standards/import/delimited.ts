@@ -14,7 +14,11 @@ const SAMPLE_CHARACTERS = 200_000;
 const EVEN_SHARE = 0.6;
 
 /** What spreadsheets save. Offered every encoding, the detector mistakes a short text with one accent. */
-const ENCODINGS = 'utf-8 utf-16 utf-16-le utf-16-be cp1252 cp1251 cp1253 cp1256 gb18030 cp932'.split(' ');
+const ENCODINGS = [
+  ...['ascii', 'utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'mac-roman'],
+  ...['cp1250', 'cp1251', 'cp1252', 'cp1253', 'cp1254', 'cp1255', 'cp1256', 'cp1257'],
+  ...['cp874', 'cp932', 'cp949', 'gb18030', 'big5hkscs'],
+];
 
 const LAYOUT: Options = { record_delimiter: ['\r\n', '\n', '\r'], relax_column_count: true };
 // eslint-disable-next-line no-control-regex
@@ -85,7 +89,7 @@ export function readDelimited(bytes: Buffer): Sheet {
   requireCellsWithinLimit(split.reduce((sum, cells) => sum + cells.length, 0));
   const rows = tidy(split);
   requireEvenRows(rows);
-  return { name: 'Sheet1', rows, merges: [], hidden: false };
+  return { name: 'Sheet1', rows, merges: [], hidden: false, legacyEncoding: !/^(ascii|utf)/.test(encoding) };
 }
 
 /** Excel saves formatted but empty rows as lines of separators, sometimes a million of them. */

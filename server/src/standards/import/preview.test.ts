@@ -64,7 +64,7 @@ describe('delimited text', () => {
     }
   });
 
-  it.each(['¿Está limpia la habitación de los pacientes que se van?', 'Niño', 'Staff’s arms', 'At 2 °C'])(
+  it.each(['¿Está limpia la habitación de los pacientes que se van?', 'Niño', 'At 2 °C'])(
     'reads the few accents in %s',
     async (text) => {
       for (const encoding of ['utf8', 'win1252']) {
@@ -74,6 +74,36 @@ describe('delimited text', () => {
       }
     },
   );
+
+  it.each([
+    ['win1252', 'Sinks are clear', 'Bins are shut', 'Hand rub is at every bed', 'Staff’s arms are bare'],
+    ['macroman', 'Sinks are clear', 'Bins are shut', 'Hand rub is at every bed', 'Staff’s arms are bare'],
+    ['win1250', 'Czy personel myje ręce?', 'Łóżka są czyste'],
+    ['win1250', 'Léky jsou uloženy v uzamčené skříni', 'Lůžka jsou čistá'],
+    ['win1254', 'Personel ellerini yıkıyor', 'İlaçlar kilitli dolapta saklanır'],
+    ['win1255', 'הצוות שוטף ידיים לפני מגע', 'התרופות נעולות בארון'],
+    ['win1257', 'Darbuotojai plauna rankas prieš kontaktą', 'Vaistai laikomi užrakintoje spintelėje'],
+    ['macroman', 'Hygiène des mains, entrée', 'Le chariot d’urgence est scellé'],
+    ['macroman', '¿Está limpia la habitación?', 'El almacén está señalizado'],
+    ['cp949', '직원이 손을 씻습니다', '약품은 잠금 보관합니다'],
+  ])('reads %s: %s', async (encoding, ...questions) => {
+    const file = iconv.encode(
+      ['ref;question', ...questions.map((text) => `1;${text}`)].join('\r\n'),
+      encoding,
+    );
+    expect(await itemsOf(file)).toEqual(questions.map((text) => [null, '1', text, null]));
+  });
+
+  it.each([
+    ['Staff’s arms', 'win1252', true],
+    ['Staff’s arms', 'utf8', false],
+    ['Staff’s arms', 'utf16', false],
+    ['Bare arms', 'win1252', false],
+  ])('says whether %s in %s could have been misread', async (text, encoding, legacyEncoding) => {
+    expect(await preview(iconv.encode(`ref,question\n1,${text}`, encoding))).toMatchObject({
+      legacyEncoding,
+    });
+  });
 
   it('keeps a pasted column whole, commas and quotes included', async () => {
     const lines = ['Sinks are clear, clean and dry', '"Clean" stickers are dated, too'];
