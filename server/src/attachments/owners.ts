@@ -1,16 +1,16 @@
 import type { OwnerType } from '@hqms/domain/attachments';
-import { refuseField } from '@hqms/domain/errors';
 import type { Stored } from '@hqms/domain/records';
 import { actionPhotos } from '../actions/routes';
 import { itemPhotos } from '../audits/round';
+import { versionPages } from '../documents/versions';
 import { orderPhotos } from '../maintenance/links';
 import type { PhotoOwner } from '../records/photoOwner';
 
-const OWNERS: Partial<Record<OwnerType, PhotoOwner<Stored>>> = {
+const OWNERS: Record<OwnerType, PhotoOwner<Stored>> = {
   auditItem: itemPhotos,
   correctiveAction: actionPhotos,
   workOrder: orderPhotos,
+  documentVersion: versionPages,
 };
 
-export const ownerOf = (type: OwnerType): PhotoOwner<Stored> =>
-  OWNERS[type] ?? refuseField('ownerId', 'unknownRecord');
+export const ownerOf = (type: OwnerType): PhotoOwner<Stored> => OWNERS[type];
