@@ -1,17 +1,37 @@
-const UNREACHABLE = ['ECONNREFUSED', 'ENOTFOUND', 'ETIMEDOUT', 'EHOSTUNREACH', 'EAI_AGAIN'];
-const UNWRITABLE = ['EACCES', 'EPERM', 'EROFS', 'ENOTDIR', 'EEXIST'];
+type Failure = NodeJS.ErrnoException & { port?: number };
+
+const unreachable = ({ code = 'no answer' }: Failure): string =>
+  `The database cannot be reached (${code}). Check DATABASE_URL, and that PostgreSQL is running.`;
+
+/** Node's, SQLite's and PostgreSQL's error codes. The first match wins. */
+const BY_CODE: [RegExp, (failure: Failure) => string][] = [
+  [/^(ECONNREFUSED|ECONNRESET|ENOTFOUND|ETIMEDOUT|E(HOST|NET)UNREACH|EAI_AGAIN|57P0\d)$/, unreachable],
+  [/^ERR_INVALID_URL$/, () => 'DATABASE_URL cannot be read. Percent-encode any punctuation in its password.'],
+  [/^(28...|3D000)$/, ({ message }) => `PostgreSQL refused: ${message}. Check DATABASE_URL.`],
+  [/^42501$/, ({ message }) => `PostgreSQL refused: ${message}. Make this user the database's owner.`],
+  [/^ENOENT$/, ({ path }) => `${path} does not exist.`],
+  [/^EISDIR$/, () => 'That is a folder, and a file is needed.'],
+  [/^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/, () => 'The disk is full.'],
+  [
+    /^(EACCES|EPERM|EROFS|ENOTDIR|EEXIST)$/,
+    ({ path, code }) => `${path} cannot be used (${code}). Check the path and its permissions.`,
+  ],
+  [
+    /^SQLITE_(CANTOPEN|READONLY)/,
+    () => 'The data folder cannot be written. Check --data and its permissions.',
+  ],
+  [/^SQLITE_(NOTADB|CORRUPT)/, () => 'The database file is damaged. Restore a backup into an empty folder.'],
+  [/^SQLITE_BUSY/, () => 'Another command is writing to this data. Try again when it has finished.'],
+];
 
 /** A failure in the words of the person who runs the server. */
 export function explain(error: unknown): string {
-  const { code = '', message, path, syscall, port } = error as NodeJS.ErrnoException & { port?: number };
+  const failure = error as Failure;
+  const { code = '', message, syscall, port } = failure;
   if (code === 'EADDRINUSE') return `Port ${port} is taken. Choose another with --port.`;
   if (syscall === 'listen') return `This machine will not listen there (${code}). Check --host and --port.`;
-  if (UNREACHABLE.includes(code)) return `The database cannot be reached (${code}). Check DATABASE_URL.`;
-  if (code === 'ENOENT') return `${path} does not exist.`;
-  if (code === 'ENOSPC' || code === 'SQLITE_FULL') return 'The disk is full.';
-  if (UNWRITABLE.includes(code))
-    return `${path} cannot be used (${code}). Check the path and its permissions.`;
-  if (/^SQLITE_(CANTOPEN|READONLY)/.test(code))
-    return 'The data folder cannot be written. Check --data and its permissions.';
-  return message;
+  // These come from pg, with no code.
+  if (/^Connection terminated|^timeout exceeded when trying to connect/.test(message))
+    return unreachable(failure);
+  return BY_CODE.find(([codes]) => codes.test(code))?.[1](failure) ?? message;
 }

@@ -4,6 +4,7 @@ import { compare } from '../records/conditions';
 import type { Services } from '../records/context';
 import { userTable, writeAsServer } from '../records/members';
 import { selectRecords } from '../records/table';
+import { NO_ORGANISATION } from './options';
 
 export async function resetAccess(services: Services, identity: string): Promise<void> {
   const code = await writeAsServer(services, async (write) => {
@@ -18,7 +19,7 @@ export async function resetAccess(services: Services, identity: string): Promise
     await write.log(userTable, user, { action: 'reset-access' });
     return issueCode(write, user);
   });
-  if (!code) throw new Error('There is no organisation here. Check --data.');
+  if (!code) throw new Error(NO_ORGANISATION);
   console.log(
     `One-time code: ${code}\nOn the sign-in screen, choose "I have a code" and a new password, within 7 days.`,
   );

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { createSecureContext } from 'node:tls';
 import { startServer, type ServiceOptions } from '../http/server';
 
 export interface ServeOptions {
@@ -11,13 +12,26 @@ export interface ServeOptions {
 
 const isLoopback = (host: string): boolean => /^(localhost|::1|127(\.\d+){3})$/.test(host);
 
-async function tlsOf({
-  tlsCert,
-  tlsKey,
-  host,
-  allowPlainHttp,
-}: ServeOptions): Promise<{ cert: Buffer; key: Buffer } | undefined> {
-  if (tlsCert && tlsKey) return { cert: await readFile(tlsCert), key: await readFile(tlsKey) };
+interface Tls {
+  cert: Buffer;
+  key: Buffer;
+}
+
+async function readTls(certFile: string, keyFile: string): Promise<Tls> {
+  const tls = { cert: await readFile(certFile), key: await readFile(keyFile) };
+  try {
+    createSecureContext(tls);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new Error(
+      `--tls-cert and --tls-key must be a certificate and its own key, in PEM and with no passphrase (${code}).`,
+    );
+  }
+  return tls;
+}
+
+async function tlsOf({ tlsCert, tlsKey, host, allowPlainHttp }: ServeOptions): Promise<Tls | undefined> {
+  if (tlsCert && tlsKey) return readTls(tlsCert, tlsKey);
   if (tlsCert || tlsKey) throw new Error('Give both --tls-cert and --tls-key.');
   if (isLoopback(host) || allowPlainHttp) return undefined;
   throw new Error(
@@ -40,10 +54,16 @@ export async function serve(storage: ServiceOptions, options: ServeOptions): Pro
     port: options.port,
     tls: await tlsOf(options),
     requestsPerMinute: requestsPerMinute(),
-    allowedOrigins: process.env.HQMS_ALLOWED_ORIGINS?.split(','),
+    allowedOrigins: process.env.HQMS_ALLOWED_ORIGINS?.split(',').map((origin) => origin.trim()),
+  }).catch((error: NodeJS.ErrnoException & { hostname?: string }) => {
+    // Otherwise it would read as a database that cannot be found.
+    if (error.syscall === 'getaddrinfo' && error.hostname === options.host)
+      throw new Error(`The name ${options.host} has no address. Check --host.`);
+    throw error;
   });
   let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
+  const stopOnce = (): void => void (stopping ??= stop().then(() => console.log('Stopped.')));
+  process.on('SIGINT', stopOnce).on('SIGTERM', stopOnce);
   const next = setupCode
     ? `Setup code: ${setupCode}\nSet up at ${url}/app/?code=${setupCode}`
     : `Open ${url}/app/`;

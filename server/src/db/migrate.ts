@@ -1,4 +1,5 @@
-import { Migrator, type Migration } from 'kysely';
+import { sql, type Kysely } from 'kysely';
+import { isPostgres, lockName } from './engines';
 import { people } from './migrations/001-people';
 import { log } from './migrations/002-log';
 import { audits } from './migrations/003-audits';
@@ -7,7 +8,7 @@ import { maintenance } from './migrations/005-maintenance';
 import { documents } from './migrations/006-documents';
 import { training } from './migrations/007-training';
 import { indexes } from './migrations/008-indexes';
-import { builderFor, type Builder } from './migrations/builder';
+import { builderFor, KEY, TEXT, type Builder } from './migrations/builder';
 import type { Db } from './open';
 
 /** A released step is never edited: stored data has already been through it. */
@@ -22,14 +23,53 @@ const STEPS: Record<string, (builder: Builder) => Promise<void>> = {
   '008-indexes': indexes,
 };
 
-export async function migrate(db: Db): Promise<void> {
-  const migrations = Object.entries(STEPS).map(([name, step]): [string, Migration] => [
-    name,
-    { up: (transaction) => step(builderFor(transaction)) },
-  ]);
-  const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(migrations)) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (!(error instanceof Error)) return;
-  if (!error.message.startsWith('corrupted migrations')) throw error;
-  throw new Error('This data was written by a newer release. Install that release or a later one.');
+export const STEP_NAMES = Object.keys(STEPS);
+
+/** Lists the steps that the data has been through. Kysely's migrator wrote it for the first release. */
+export const STEPS_TABLE = 'kysely_migration';
+
+export async function hasTable(db: Db, name: string): Promise<boolean> {
+  const query = isPostgres(db)
+    ? sql`select 1 from pg_tables where schemaname = current_schema() and tablename = ${name}`
+    : sql`select 1 from sqlite_master where type = 'table' and name = ${name}`;
+  return (await query.execute(db)).rows.length > 0;
+}
+
+/** The names of the steps that the data has been through. Refuses data that knows more than this release. */
+export async function stepsTaken(db: Db): Promise<string[]> {
+  if (!(await hasTable(db, STEPS_TABLE))) return [];
+  const { rows } = await sql<{ name: string }>`select name from ${sql.id(STEPS_TABLE)}`.execute(db);
+  if (rows.some(({ name }) => !STEP_NAMES.includes(name)))
+    throw new Error('This data was written by a newer release. Install that release or a later one.');
+  return STEP_NAMES.filter((step) => rows.some(({ name }) => name === step));
+}
+
+/** Servers that start at once, and a restore, take turns at changing the tables. */
+export const lockTables = (transaction: Db): Promise<void> => lockName(transaction, STEPS_TABLE);
+
+/**
+ * Takes whichever of `wanted` are still to do. Kysely's migrator cannot join a transaction, and a restore
+ * must build, fill and upgrade the tables in one.
+ */
+export async function takeSteps(transaction: Db, wanted = STEP_NAMES): Promise<void> {
+  await lockTables(transaction);
+  const builder = builderFor(transaction as unknown as Kysely<unknown>);
+  const taken = await stepsTaken(transaction);
+  if (!(await hasTable(transaction, STEPS_TABLE)))
+    await builder.table(STEPS_TABLE, { name: KEY, timestamp: TEXT });
+  for (const [name, step] of Object.entries(STEPS)) {
+    if (taken.includes(name) || !wanted.includes(name)) continue;
+    await step(builder);
+    await sql`insert into ${sql.id(STEPS_TABLE)} values (${name}, ${new Date().toISOString()})`.execute(
+      transaction,
+    );
+  }
+}
+
+/** Brings the data up to this release, all or nothing. `onUpgrade` hears of work on existing data. */
+export async function migrate(db: Db, onUpgrade?: () => void): Promise<void> {
+  const { length } = await stepsTaken(db);
+  if (length === STEP_NAMES.length) return;
+  if (length > 0) onUpgrade?.();
+  await db.transaction().execute((transaction) => takeSteps(transaction));
 }

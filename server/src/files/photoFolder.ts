@@ -1,13 +1,20 @@
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 export type PhotoSize = 'full' | 'thumb';
 
-async function flushFolder(path: string): Promise<void> {
+/** Makes a folder's list of files survive a power cut. */
+export async function flushFolder(path: string): Promise<void> {
   // Windows cannot open a folder, and journals its entries by itself.
   if (process.platform === 'win32') return;
   const folder = await open(path, 'r');
   await folder.sync().finally(() => folder.close());
+}
+
+/** Fails now, and not at the first photo, if the folder cannot be written. */
+export async function prepareDataFolder(path: string): Promise<void> {
+  await mkdir(path, { recursive: true, mode: 0o700 });
+  await access(path, constants.W_OK);
 }
 
 /** The stored photos, named by keys that only the server makes. */
@@ -19,7 +26,17 @@ export class PhotoFolder {
   }
 
   pathOf(key: string, size: PhotoSize = 'full'): string {
+    // A restored record could name anything.
+    if (!/^[\w-]+$/.test(key)) throw new Error('A photo has a name that this server would never give.');
     return join(this.root, key.slice(0, 2), size === 'full' ? key : `${key}.thumb`);
+  }
+
+  /** Undefined when the file is not there. */
+  read(key: string, size?: PhotoSize): Promise<Buffer | undefined> {
+    return readFile(this.pathOf(key, size)).catch((error: NodeJS.ErrnoException) => {
+      if (error.code === 'ENOENT') return undefined;
+      throw error;
+    });
   }
 
   /** Resolves once the photo would survive a power cut. */

@@ -1,8 +1,8 @@
-import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { FastifyInstance } from 'fastify';
 import { migrate } from '../db/migrate';
 import { openDatabase, type Storage } from '../db/open';
-import { PhotoFolder } from '../files/photoFolder';
+import { PhotoFolder, prepareDataFolder } from '../files/photoFolder';
 import { issueSetupCode } from '../people/signIn';
 import type { Services } from '../records/context';
 import { JobPool } from '../records/jobs';
@@ -10,11 +10,13 @@ import { createApp, type HttpOptions } from './app';
 import { AREAS } from './areas';
 
 const HOUR_MS = 3_600_000;
+const GRACE_MS = 10_000;
 
 export interface ServiceOptions extends Storage {
   /** The built package: `worker.js` and `web/`. */
   distFolder: string;
   clock?: () => Date;
+  onUpgrade?: () => void;
 }
 
 export interface ServerOptions extends ServiceOptions, Omit<HttpOptions, 'webFolder'> {
@@ -42,13 +44,23 @@ export async function openServices({
   databaseUrl,
   distFolder,
   clock,
+  onUpgrade,
 }: ServiceOptions): Promise<Services> {
-  await mkdir(dataFolder, { recursive: true, mode: 0o700 });
+  await prepareDataFolder(dataFolder);
   const storage = { dataFolder, databaseUrl };
   const db = await openDatabase(storage);
-  await migrate(db);
+  await migrate(db, onUpgrade);
   const jobs = new JobPool(join(distFolder, 'worker.js'), storage);
   return { db, jobs, photos: new PhotoFolder(dataFolder), clock: clock ?? (() => new Date()) };
+}
+
+/** Lets requests in hand finish. A connection that is kept alive after its reply, or has stalled, is cut. */
+async function closeApp(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
@@ -63,10 +75,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   };
   await runTasks();
   const url = await app.listen({ host: options.host, port: options.port });
-  const timer = setInterval(() => void runTasks(), HOUR_MS);
+  let tasks = Promise.resolve();
+  const timer = setInterval(() => void (tasks = tasks.then(runTasks)), HOUR_MS);
   const stop = async (): Promise<void> => {
     clearInterval(timer);
-    await app.close();
+    await Promise.all([closeApp(app), tasks]);
     await closeServices(services);
   };
   return { url, services, runTasks, stop, setupCode: await issueSetupCode(services.db) };

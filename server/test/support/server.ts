@@ -15,10 +15,9 @@ async function onPostgres(statement: string) {
 }
 
 /** An empty folder and, when `TEST_DATABASE_URL` names a PostgreSQL server, an empty database on it. */
-export async function emptyStorage() {
+export async function emptyStorage(postgres = process.env.TEST_DATABASE_URL) {
   const dataFolder = await mkdtemp(join(tmpdir(), 'hqms-test-'));
   const name = `hqms_${randomUUID().replaceAll('-', '')}`;
-  const postgres = process.env.TEST_DATABASE_URL;
   if (postgres) await onPostgres(`create database ${name}`);
   return {
     dataFolder,
@@ -29,6 +28,8 @@ export async function emptyStorage() {
     },
   };
 }
+
+export type TestStorage = Awaited<ReturnType<typeof emptyStorage>>;
 
 export type TestOptions = Partial<ServerOptions> & { now?: string };
 
