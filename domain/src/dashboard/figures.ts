@@ -5,5 +5,6 @@ export interface DashboardFigures {
   openAudits: number;
   overdueActions: number;
   openComplaints: Record<Severity, number>;
+  overdueTraining: number;
   overdueWorkOrders: number;
 }

@@ -4,7 +4,12 @@ import { refuseField } from '../errors';
 import { isOverseer, type Membership } from '../records';
 import { field } from '../validation';
 
-export const METRICS = ['audit-compliance', 'complaint-resolution', 'equipment-uptime'] as const;
+export const METRICS = [
+  'audit-compliance',
+  'complaint-resolution',
+  'training-completion',
+  'equipment-uptime',
+] as const;
 export type Metric = (typeof METRICS)[number];
 
 /** Local days, both included. */

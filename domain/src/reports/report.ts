@@ -1,11 +1,11 @@
 import { addDays, daysBetween, monthOf, type Day } from '../calendar';
-import type { Id } from '../records';
+import { groupBy, type Id } from '../records';
 import type { Metric, Period } from './query';
 import type { Sample } from './samples';
 
 export interface ReportRow {
   date: Day;
-  /** Empty for equipment that belongs to none. */
+  /** Empty for equipment or a learner that belongs to none. */
   department: string;
   value: number | null;
 }
@@ -25,8 +25,12 @@ export interface Report extends Period {
 const VALUE_COLUMNS: Record<Metric, string> = {
   'audit-compliance': 'score',
   'complaint-resolution': 'days',
+  'training-completion': 'completion',
   'equipment-uptime': 'uptime',
 };
+
+/** Their rows are months already. */
+const MONTHLY: readonly Metric[] = ['training-completion', 'equipment-uptime'];
 
 /** To one decimal, half up. */
 function valueOf(samples: readonly Sample[]): number | null {
@@ -35,20 +39,9 @@ function valueOf(samples: readonly Sample[]): number | null {
   return whole === 0 ? null : Math.round((part * 10) / whole) / 10;
 }
 
-function groupsOf<Key>(samples: readonly Sample[], keyOf: (sample: Sample) => Key): [Key, Sample[]][] {
-  const groups = new Map<Key, Sample[]>();
-  for (const sample of samples) {
-    const key = keyOf(sample);
-    const group = groups.get(key) ?? [];
-    group.push(sample);
-    groups.set(key, group);
-  }
-  return [...groups];
-}
-
 function grainOf(metric: Metric, { from, to }: Period): Grain {
   const days = daysBetween(from, to) + 1;
-  if (metric === 'equipment-uptime' || days > 120) return 'month';
+  if (MONTHLY.includes(metric) || days > 120) return 'month';
   return days > 31 ? 'week' : 'day';
 }
 
@@ -73,11 +66,11 @@ export function reportOf(
       value: valueOf([one]),
     })),
     summary: valueOf(samples),
-    departments: groupsOf(samples, (one) => one.departmentId)
+    departments: [...groupBy(samples, (one) => one.departmentId)]
       .map(([id, group]) => ({ department: nameOf(id), count: group.length, value: valueOf(group) }))
       .sort((a, b) => a.department.localeCompare(b.department)),
     grain,
-    trend: groupsOf(samples, (one) => startOf(grain, one.date, period)).flatMap(([date, group]) => {
+    trend: [...groupBy(samples, (one) => startOf(grain, one.date, period))].flatMap(([date, group]) => {
       const value = valueOf(group);
       return value === null ? [] : [{ date, value }];
     }),

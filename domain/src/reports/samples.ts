@@ -1,5 +1,5 @@
 import type { Audit } from '../audits';
-import { localDay, type Day, type Instant } from '../calendar';
+import { localDay, monthOf, type Day, type Instant } from '../calendar';
 import type { Id } from '../records';
 
 /** One row of a report as the fraction `part ÷ whole`, so that rows add up without rounding or bias. */
@@ -28,4 +28,22 @@ export function resolutionSample(
 ): Sample {
   const part = Date.parse(resolvedAt) - Date.parse(receivedAt);
   return { date: localDay(resolvedAt, timeZone), departmentId, part, whole: DAY_MS };
+}
+
+/** A department's assignments that fall due in one month, `YYYY-MM`, of the period that begins on `from`. */
+export function completionSample(
+  {
+    month,
+    departmentId,
+    passed,
+    due,
+  }: { month: string; departmentId: Id | null; passed: number; due: number },
+  from: Day,
+): Sample {
+  return {
+    date: month === monthOf(from) ? from : `${month}-01`,
+    departmentId,
+    part: passed * 100,
+    whole: due,
+  };
 }

@@ -22,9 +22,20 @@ export interface TrainingProgram extends Stored {
 export interface TrainingAssignment extends Stored {
   programId: Id;
   userId: Id;
+  /** The one department under which reports count it. */
+  departmentId: Id | null;
+  /** The learner's departments today. Their managers monitor it. */
+  learnerDepartmentIds: Id[];
+  /** False while the learner is deactivated, when nothing is owed or overdue. */
+  learnerActive: boolean;
+  /** Null for a renewal, which the server makes. */
+  assignedById: Id | null;
   dueDate: Day;
   status: AssignmentStatus;
+  /** Of the latest attempt. */
   score: number | null;
+  /** When the quiz was passed. */
   completedAt: Instant | null;
+  /** The last day on which the pass is valid. */
   expiresAt: Day | null;
 }

@@ -7,6 +7,7 @@ import { orderList } from '../maintenance/lists';
 import type { Reading } from '../records/context';
 import { countOf } from '../records/lists';
 import { readRoute, type Area } from '../records/route';
+import { assignmentList } from '../training/lists';
 
 async function openComplaints(reading: Reading): Promise<Record<Severity, number>> {
   const counts = SEVERITIES.map(async (severity) => [
@@ -21,6 +22,7 @@ async function figuresFor(reading: Reading): Promise<DashboardFigures> {
     openAudits: await countOf(reading, auditList, { open: true }),
     overdueActions: await countOf(reading, actionList, { overdue: true }),
     openComplaints: await openComplaints(reading),
+    overdueTraining: await countOf(reading, assignmentList, { overdue: true }),
     overdueWorkOrders: await countOf(reading, orderList, { overdue: true }),
   };
 }

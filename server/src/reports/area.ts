@@ -18,6 +18,7 @@ import { SAMPLERS, type Scope } from './samples';
 const SUMMARIES: Record<Metric, string> = {
   'audit-compliance': 'The score of each completed or closed audit, and their mean.',
   'complaint-resolution': 'The days that each resolved complaint took, and their mean.',
+  'training-completion': 'The share of training due that was passed, by department and month.',
   'equipment-uptime': 'The share of time that equipment was in service, by department and month.',
 };
 

@@ -1,10 +1,27 @@
 import type { Instant } from '@hqms/domain/calendar';
 import type { Downtime, Spell } from '@hqms/domain/maintenance';
 import type { Id, Membership } from '@hqms/domain/records';
-import { complianceSample, resolutionSample, spellOf, uptimeSamples } from '@hqms/domain/reports';
+import {
+  completionSample,
+  complianceSample,
+  resolutionSample,
+  spellOf,
+  uptimeSamples,
+} from '@hqms/domain/reports';
 import type { Metric, Period, Sample } from '@hqms/domain/reports';
+import { sql } from 'kysely';
 import type { Db } from '../db/open';
-import { allOf, equals, isOneOf, onLocalDays, overseenBy, type Condition } from '../records/conditions';
+import {
+  allOf,
+  anyOf,
+  betweenDays,
+  equals,
+  isOneOf,
+  onLocalDays,
+  overseenBy,
+  type Condition,
+} from '../records/conditions';
+import { OWED_TRAINING } from '../training/lists';
 
 export interface Scope extends Period {
   actor: Membership;
@@ -42,6 +59,24 @@ async function complaintResolution(db: Db, scope: Scope): Promise<Sample[]> {
   return complaints.map((complaint) => resolutionSample(complaint, scope.timeZone));
 }
 
+async function trainingCompletion(db: Db, scope: Scope): Promise<Sample[]> {
+  const isPassed = isOneOf('status', ['passed', 'expired']);
+  const months = await db
+    .selectFrom('trainingAssignments')
+    .select([
+      'departmentId',
+      sql<string>`substr("dueDate", 1, 7)`.as('month'),
+      sql<number>`count(*) filter (where ${isPassed})`.as('passed'),
+      sql<number>`count(*)`.as('due'),
+    ])
+    .where(allOf([inDepartments(scope), ...betweenDays('dueDate', scope.from, scope.to)]))
+    .where(anyOf(isPassed, OWED_TRAINING))
+    .groupBy(['month', 'departmentId'])
+    .orderBy('departmentId')
+    .execute();
+  return months.map((month) => completionSample(month, scope.from));
+}
+
 async function equipmentUptime(db: Db, scope: Scope): Promise<Sample[]> {
   const { start } = spellOf(scope, scope.timeZone);
   const equipment = await db
@@ -68,5 +103,6 @@ async function equipmentUptime(db: Db, scope: Scope): Promise<Sample[]> {
 export const SAMPLERS: Record<Metric, (db: Db, scope: Scope) => Promise<Sample[]>> = {
   'audit-compliance': auditCompliance,
   'complaint-resolution': complaintResolution,
+  'training-completion': trainingCompletion,
   'equipment-uptime': equipmentUptime,
 };

@@ -33,6 +33,14 @@ export const reports = {
       value: 'Mean time',
       empty: 'No complaints were resolved in this period',
     },
+    'training-completion': {
+      name: 'Training completion',
+      figure: '{{value}}%',
+      meaning: 'The share of the training due in this period that has been passed',
+      rows: 'Months',
+      value: 'Completion',
+      empty: 'No training was due in this period',
+    },
     'equipment-uptime': {
       name: 'Equipment uptime',
       figure: '{{value}}%',

@@ -35,6 +35,14 @@ export const reports: typeof english = {
       value: 'Tiempo medio',
       empty: 'No se resolvió ninguna queja en este periodo',
     },
+    'training-completion': {
+      name: 'Formación completada',
+      figure: '{{value}} %',
+      meaning: 'La parte aprobada de la formación que vencía en este periodo',
+      rows: 'Meses',
+      value: 'Completada',
+      empty: 'No vencía ninguna formación en este periodo',
+    },
     'equipment-uptime': {
       name: 'Disponibilidad de equipos',
       figure: '{{value}} %',
