@@ -6,7 +6,11 @@ import { Client } from './client';
 import { DIST } from './server';
 
 /** Starts the built command line, or the copy at `cli`, on that data. */
-export function launch({ dataFolder, databaseUrl = '' }: Storage, args: string[], cli = join(DIST, 'cli.js')) {
+export function launch(
+  { dataFolder, databaseUrl = '' }: Storage,
+  args: string[],
+  cli = join(DIST, 'cli.js'),
+) {
   const child = spawn(process.execPath, [cli, ...args, '--data', dataFolder], {
     cwd: join(cli, '..'),
     env: { ...process.env, DATABASE_URL: databaseUrl, HQMS_REQUESTS_PER_MINUTE: '1000000' },

@@ -46,7 +46,10 @@ export function inSnapshot<T>(db: Db, read: (snapshot: Db) => Promise<T>): Promi
 
 export async function* rowsOf(snapshot: Db, table: string): AsyncGenerator<AnyRow> {
   const everything = anyTable(snapshot).selectFrom(table).selectAll();
-  if (!isPostgres(snapshot)) return yield* everything.stream();
+  if (!isPostgres(snapshot)) {
+    yield* everything.stream();
+    return;
+  }
   const cursor = sql.id(table);
   await sql`declare ${cursor} no scroll cursor for ${everything}`.execute(snapshot);
   for (;;) {
