@@ -9,7 +9,7 @@ import type { AuditItem } from '@hqms/domain/audits';
 import type { Id } from '@hqms/domain/records';
 import { auditTable, itemTable } from '../audits/tables';
 import type { Db } from '../db/open';
-import { compare } from '../records/conditions';
+import { allOf, compare } from '../records/conditions';
 import { findRecords, plain, selectRecords, type Table } from '../records/table';
 
 export const actionTable: Table<CorrectiveAction> = {
@@ -30,8 +30,17 @@ export const actionTable: Table<CorrectiveAction> = {
 export const actionsOfAudit = (db: Db, auditId: Id): Promise<CorrectiveAction[]> =>
   selectRecords(db, actionTable, compare('auditId', '=', auditId));
 
-export const actionsOfSource = (db: Db, sourceId: Id): Promise<CorrectiveAction[]> =>
-  selectRecords(db, actionTable, compare('sourceId', '=', sourceId));
+/** Devices choose ids, so an id alone does not say what kind of record it names. */
+export const actionsOfSource = (
+  db: Db,
+  sourceType: CorrectiveAction['sourceType'],
+  sourceId: Id,
+): Promise<CorrectiveAction[]> =>
+  selectRecords(
+    db,
+    actionTable,
+    allOf([compare('sourceId', '=', sourceId), compare('sourceType', '=', sourceType)]),
+  );
 
 function findingOf({ question, section, clauseRef, clauseText, grade, note, photoIds }: AuditItem): Finding {
   return { question, section, clauseRef, clauseText, grade, note, photoIds };

@@ -38,7 +38,7 @@ export const itemPhotos: PhotoOwner<AuditItem> = {
   beforeChange: async (write, item) => requireInProgress(await write.lock(auditTable, item.auditId)),
   // An action's owner sees its finding.
   alsoReadable: async ({ db, actor }, id) =>
-    (await actionsOfSource(db, id)).some((one) => one.ownerId === actor.userId),
+    (await actionsOfSource(db, 'auditItem', id)).some((one) => one.ownerId === actor.userId),
 };
 
 const items = { table: itemTable };
@@ -87,7 +87,8 @@ export const roundRoutes: Route[] = [
     allowed: mayRunAudits,
     apply: async (write, item, body, save) => {
       const audit = await write.lock(auditTable, item.auditId);
-      const actions = item.result === 'nonCompliant' ? await actionsOfSource(write.db, item.id) : [];
+      const actions =
+        item.result === 'nonCompliant' ? await actionsOfSource(write.db, 'auditItem', item.id) : [];
       const next = await save(editItem(item, body, audit, actions));
       if (next.version !== item.version) await recount(write, audit, item.result, next.result);
       return next;

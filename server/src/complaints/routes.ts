@@ -49,7 +49,7 @@ export async function recordComplaint(write: Write, input: NewComplaint): Promis
 
 /** An action's department is its source's, and decides which managers see it. */
 async function moveActions(write: Write, { id, departmentId }: Complaint): Promise<void> {
-  for (const found of await actionsOfSource(write.db, id)) {
+  for (const found of await actionsOfSource(write.db, 'complaint', id)) {
     await write.touch(actionTable, await write.lock(actionTable, found.id), { departmentId });
   }
 }

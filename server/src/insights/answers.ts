@@ -48,6 +48,7 @@ export const answersJob: Job<Scope<AnswerFilter & Paging>, Page<AnswerRecord>> =
           answers.map((answer) => answer.id),
         ),
       )
+      .where('sourceType', '=', 'auditItem')
       .orderBy('dueDate')
       .execute();
     const actionsByItem = groupBy(actions, (action) => action.sourceId);

@@ -10,7 +10,7 @@ import {
   type Stored,
 } from '@hqms/domain/records';
 import { field } from '@hqms/domain/validation';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { AnyObjectSchema } from 'yup';
 import { allOf, type Condition, type Conditions } from './conditions';
 import type { Reading } from './context';
@@ -26,6 +26,8 @@ export interface List<T extends Stored, Filter> {
   allowed?: (actor: Membership) => boolean;
   /** The listing's `matches` in SQL, what the reader may see included. */
   where: (filter: Filter, reading: Reading) => Conditions;
+  /** The folded text that `q` searches, when that is more than the record's own. */
+  searchText?: RawBuilder<string>;
   /** Adds what a page of records is served with. */
   expand?: (reading: Reading, records: T[]) => Promise<T[]>;
 }
@@ -44,8 +46,9 @@ function whereOf<T extends Stored, Filter>(
   list: List<T, Filter>,
   filter: Filter & Paging,
 ): Condition {
+  const text = list.searchText ?? sql`search`;
   const words = searchWords(filter.q).map(
-    (word): Condition => sql`search like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
+    (word): Condition => sql`${text} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
   );
   return allOf([...list.where(filter, reading), ...words]);
 }

@@ -1,4 +1,4 @@
-import { ENTITY_PATHS } from '@hqms/domain/entities';
+import { ENTITY_PATHS, type Entity } from '@hqms/domain/entities';
 import { Refusal, requireAllowed } from '@hqms/domain/errors';
 import type { Id, Membership, Stored } from '@hqms/domain/records';
 import type { AnyObjectSchema, InferType } from 'yup';
@@ -80,6 +80,13 @@ interface Creation<T extends Stored, Body extends AnyObjectSchema> {
   create: (write: Write, body: InferType<Body>) => Promise<T>;
 }
 
+/** History goes by id alone, so a device may not give a new record the id of one of another kind. */
+async function requireUnusedId({ db }: Write, id: Id | undefined, entity: Entity): Promise<void> {
+  if (id === undefined) return;
+  const entries = db.selectFrom('auditLogs').select('seq').where('entityId', '=', id);
+  if (await entries.where('entity', '<>', entity).limit(1).executeTakeFirst()) throw new Refusal('duplicate');
+}
+
 export function createRoute<T extends Stored, Body extends AnyObjectSchema>(
   resource: Resource<T>,
   { summary, body, allowed, create }: Creation<T, Body>,
@@ -95,7 +102,9 @@ export function createRoute<T extends Stored, Body extends AnyObjectSchema>(
         replay: replayOf(resource),
         act: async (write) => {
           requireAllowed(allowed(write.actor));
-          return outcomeOf(write, resource, await create(write, bodyOf(call, body)));
+          const input = bodyOf(call, body);
+          await requireUnusedId(write, (input as { id?: Id }).id, resource.table.entity);
+          return outcomeOf(write, resource, await create(write, input));
         },
       }),
   };
