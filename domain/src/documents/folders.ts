@@ -17,6 +17,8 @@ export const folderNames = (path: string): string[] =>
 /** A path as it is stored: no blank names, and no spaces around the slashes. */
 export const folderPath = (typed: string): string => folderNames(typed).join('/');
 
+export const isInFolder = (path: string, folder: string): boolean => `${path}/`.startsWith(`${folder}/`);
+
 /** The folders directly under `parent` by name, each counting all that lies below it. The root is ''. */
 export function subfolders(counts: readonly FolderCount[], parent: string): FolderCount[] {
   const prefix = parent && `${parent}/`;

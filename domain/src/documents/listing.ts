@@ -1,5 +1,6 @@
 import { isWanted, type Listing } from '../records';
 import { mayReadAcknowledgement, mayReadDocument } from './access';
+import { isInFolder } from './folders';
 import type { AcknowledgementFilter, DocumentFilter, VersionFilter } from './schemas';
 import { awaitsAcknowledgement, isReviewDue, isWithdrawn } from './states';
 import type { Acknowledgement, ControlledDocument, DocumentVersion, LibraryDocument } from './types';
@@ -10,7 +11,7 @@ export const documentListing: Listing<LibraryDocument, DocumentFilter> = {
   matches: (document, filter, { actor, today }) =>
     mayReadDocument(actor, document) &&
     isWanted(filter.status, document.status) &&
-    isWanted(filter.folder, document.folder) &&
+    (filter.folder === undefined || isInFolder(document.folder, filter.folder)) &&
     isWanted(filter.departmentId, document.departmentId) &&
     isWanted(filter.withdrawn, isWithdrawn(document)) &&
     isWanted(filter.reviewDue, isReviewDue(document, today)) &&

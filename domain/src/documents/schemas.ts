@@ -52,7 +52,7 @@ export const newAcknowledgementSchema = field.shape({ id: field.id(), versionId:
 
 export const documentFilterSchema = field.shape({
   status: field.choice(DOCUMENT_STATUSES),
-  /** Directly in this folder. */
+  /** In this folder, or in one below it. */
   folder: field.text(FOLDER_LENGTH),
   departmentId: field.id(),
   withdrawn: field.flag(),

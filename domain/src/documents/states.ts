@@ -28,3 +28,7 @@ export function requireNotWithdrawn(document: ControlledDocument): void {
 export function requireDraft({ status }: HasStatus): void {
   if (status !== 'draft') throw new Refusal('versionNotDraft');
 }
+
+export function requireInReview({ status }: HasStatus): void {
+  if (status !== 'inReview') throw new Refusal('versionNotInReview');
+}

@@ -5,7 +5,7 @@ import { trimmedOrNull } from '../validation';
 import { mayMaintainDocument } from './access';
 import { madeObsolete, type Dossier } from './document';
 import type { NewVersion, VersionEdit } from './schemas';
-import { nextStatusOf, requireDraft, requireNotWithdrawn } from './states';
+import { nextStatusOf, requireDraft, requireInReview, requireNotWithdrawn } from './states';
 import type { Acknowledgement, ControlledDocument, DocumentVersion } from './types';
 
 /** Several may be open at once, so that neither of two authors who worked offline loses their pages. */
@@ -61,7 +61,7 @@ export function submitVersion(
 
 function requireReviewer(version: DocumentVersion, { actor }: Occasion): void {
   requireAllowed(mayMaintainDocument(actor, version));
-  if (version.status !== 'inReview') throw new Refusal('versionNotInReview');
+  requireInReview(version);
 }
 
 export function rejectVersion(version: DocumentVersion, reason: string, occasion: Occasion): DocumentVersion {

@@ -2,7 +2,7 @@ import type { Page } from '../records';
 import type { LogEntry } from './log';
 
 export interface HistoryEntry extends LogEntry {
-  /** What people call the record: an item's question, an action's description, a title. */
+  /** What people call the record: an item's question, an action's description, a title, a version's number. */
   subject: string | null;
 }
 

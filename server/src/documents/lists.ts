@@ -23,6 +23,13 @@ const IN_REVIEW: Condition = sql`id in (select "documentId" from "documentVersio
 
 const readableBy = (actor: Membership): Condition => anyOf(APPROVED, overseenBy(actor));
 
+/** A range, which the index serves: `0` is the character after `/`. */
+const inFolder = (folder: string): Condition =>
+  anyOf(
+    compare('folder', '=', folder),
+    allOf([compare('folder', '>', `${folder}/`), compare('folder', '<', `${folder}0`)]),
+  );
+
 const unacknowledgedBy = ({ userId }: Membership): Condition =>
   sql`not exists (select 1 from acknowledgements
     where "userId" = ${userId} and "versionId" = documents."currentVersionId")`;
@@ -33,7 +40,9 @@ export const documentList: List<ControlledDocument, DocumentFilter> = {
   listing: { order: (filter) => documentListing.order(filter) as Order<ControlledDocument> },
   where: (filter, { actor, today }) => [
     readableBy(actor),
-    ...(['status', 'folder', 'departmentId'] as const).map((column) => equals(column, filter[column])),
+    equals('status', filter.status),
+    equals('departmentId', filter.departmentId),
+    filter.folder === undefined ? undefined : inFolder(filter.folder),
     holds(filter.withdrawn, WITHDRAWN),
     holds(filter.reviewDue, allOf([compare('status', '<>', 'obsolete'), compare('reviewDate', '<', today)])),
     holds(filter.toAcknowledge, allOf([APPROVED, unacknowledgedBy(actor)])),

@@ -19,6 +19,7 @@ const SUBJECTS: Partial<Record<Entity, [table: string, field: string]>> = {
   auditItem: ['auditItems', 'question'],
   correctiveAction: ['correctiveActions', 'description'],
   document: ['documents', 'title'],
+  documentVersion: ['documentVersions', 'number'],
   trainingProgram: ['trainingPrograms', 'title'],
   complaint: ['complaints', 'reference'],
   equipment: ['equipment', 'name'],
@@ -38,7 +39,7 @@ async function subjectsOf(db: Db, entries: LogEntry[]): Promise<Map<Id, string>>
     }
     const ids = [...new Set(own.map((entry) => entry.entityId))];
     const rows = await anyTable(db).selectFrom(table).select(['id', field]).where('id', 'in', ids).execute();
-    for (const row of rows) subjects.set(row.id as Id, row[field] as string);
+    for (const row of rows) subjects.set(row.id as Id, `${row[field] as string | number}`);
   }
   return subjects;
 }

@@ -16,10 +16,12 @@ interface PhotoProps {
   size: 'thumb' | 'full';
   /** Left out where a button round it has the name. */
   label?: string;
+  /** Tells its width ÷ height once it has loaded. */
+  onShape?: (ratio: number) => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Photo({ photo, size, label = '', style }: PhotoProps): ReactElement {
+export function Photo({ photo, size, label = '', onShape, style }: PhotoProps): ReactElement {
   const { t } = useTranslation();
   const source = usePhotoSource(photo.id, size);
   const uri = photo.uri ?? source.uri;
@@ -34,6 +36,7 @@ export function Photo({ photo, size, label = '', style }: PhotoProps): ReactElem
           accessibilityLabel={label}
           cachePolicy="memory"
           contentFit={isThumb ? 'cover' : 'contain'}
+          onLoad={onShape && (({ source: { width, height } }) => onShape(width / height))}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -11,9 +11,11 @@ import { Inline, Stack } from '../base/Stack';
 import { Text } from '../base/Text';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
+import { PageThumb } from './PageThumb';
 import { Photo, type PhotoRef } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
 import { usePhotoAdder } from './usePhotoAdder';
+import { wordsFor } from './words';
 
 export interface PhotoRowProps {
   photos: readonly PhotoRef[];
@@ -22,6 +24,10 @@ export interface PhotoRowProps {
   onRemove?: (photo: PhotoRef) => void;
   /** Called before the camera or library opens, which on Android may end the app. */
   onPicking?: () => void;
+  /** They are a document's pages: numbered, and opened to be read. */
+  pages?: boolean;
+  /** Lets pages be put in another order. */
+  onMove?: (from: number, to: number) => void;
   /** The side of a thumbnail. */
   size?: number;
   /** More in the same wrapping row. */
@@ -36,6 +42,8 @@ export function PhotoRow({
   onAdd,
   onRemove,
   onPicking,
+  pages = false,
+  onMove,
   size = 56,
   children,
 }: PhotoRowProps): ReactElement {
@@ -53,19 +61,28 @@ export function PhotoRow({
   return (
     <Stack gap={space.sm}>
       <Inline wrap>
-        {photos.map((photo, index) => (
-          <Pressable
-            key={photo.id ?? photo.uri}
-            aria-label={t('common.photos.open', { number: index + 1, total: photos.length })}
-            onPress={() => setShown(index)}
-          >
-            <Photo photo={photo} size="thumb" style={[styles.thumb, { width: size, height: size }]} />
-          </Pressable>
-        ))}
+        {photos.map((photo, index) =>
+          pages ? (
+            <PageThumb
+              key={photo.id ?? photo.uri}
+              {...{ photo, index, onMove }}
+              total={photos.length}
+              onOpen={() => setShown(index)}
+            />
+          ) : (
+            <Pressable
+              key={photo.id ?? photo.uri}
+              aria-label={t('common.photos.open', { number: index + 1, total: photos.length })}
+              onPress={() => setShown(index)}
+            >
+              <Photo photo={photo} size="thumb" style={[styles.thumb, { width: size, height: size }]} />
+            </Pressable>
+          ),
+        )}
         {onAdd && room > 0 && (
           <>
             <Button
-              label={t('common.photos.add')}
+              label={t(`${wordsFor(pages)}.add`)}
               icon="camera"
               variant="secondary"
               compact
@@ -105,7 +122,9 @@ export function PhotoRow({
           )}
         </Notice>
       )}
-      {shown !== null && <PhotoViewer photos={photos} index={shown} onShow={setShown} onRemove={onRemove} />}
+      {shown !== null && (
+        <PhotoViewer photos={photos} index={shown} pages={pages} onShow={setShown} onRemove={onRemove} />
+      )}
     </Stack>
   );
 }

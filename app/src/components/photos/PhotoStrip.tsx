@@ -9,7 +9,7 @@ import { PhotoRow, type PhotoRowProps } from './PhotoRow';
 /** The draft that names the record for which the camera was last opened. */
 export const CAMERA_DRAFT = 'cameraOwner';
 
-interface PhotoStripProps extends Pick<PhotoRowProps, 'size' | 'children'> {
+interface PhotoStripProps extends Pick<PhotoRowProps, 'size' | 'pages' | 'onMove' | 'children'> {
   owner: PhotoOwner;
   photoIds: readonly Id[];
   /** Whether photos can be added and removed. */

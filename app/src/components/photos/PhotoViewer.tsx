@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme';
 import { Inline } from '../base/Stack';
@@ -8,49 +8,38 @@ import { Text } from '../base/Text';
 import { IconButton } from '../controls/IconButton';
 import { confirm, ConfirmHost } from '../dialogs/confirm';
 import { FULL_WINDOW } from '../dialogs/Sheet';
-import { Photo, type PhotoRef } from './Photo';
+import type { PhotoRef } from './Photo';
+import { wordsFor } from './words';
+import { ZoomedPhoto } from './ZoomedPhoto';
 
-const ZOOM = 2.5;
-
-/** Only iOS pinches a scroll view, so the small print on a page also has a button that enlarges it. */
-function ZoomedPhoto({ photo, label, zoom }: { photo: PhotoRef; label: string; zoom: number }): ReactElement {
-  const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
-  return (
-    <ScrollView
-      maximumZoomScale={4}
-      tabIndex={0}
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
-      style={styles.fill}
-    >
-      <ScrollView horizontal tabIndex={0}>
-        <Photo
-          photo={photo}
-          size="full"
-          label={label}
-          style={{ width: width * zoom, height: height * zoom }}
-        />
-      </ScrollView>
-    </ScrollView>
-  );
-}
+const ZOOMS = [1, 1.6, 2.5, 4];
 
 interface PhotoViewerProps {
   photos: readonly PhotoRef[];
   index: number;
+  /** They are a document's pages. */
+  pages?: boolean;
   onShow: (index: number | null) => void;
   onRemove?: (photo: PhotoRef) => void;
 }
 
-export function PhotoViewer({ photos, index, onShow, onRemove }: PhotoViewerProps): ReactElement | null {
+export function PhotoViewer({
+  photos,
+  index,
+  pages = false,
+  onShow,
+  onRemove,
+}: PhotoViewerProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [isZoomed, setZoomed] = useState(false);
+  const [step, setStep] = useState(0);
   const photo = photos[index];
   if (!photo) return null;
-  const title = t('common.photos.open', { number: index + 1, total: photos.length });
+  const words = wordsFor(pages);
+  const title = t(`${words}.open`, { number: index + 1, total: photos.length });
 
   async function remove(unwanted: PhotoRef): Promise<void> {
-    const question = { title: t('common.photos.removeTitle'), message: t('common.photos.removeMessage') };
+    const question = { title: t(`${words}.removeTitle`), message: t('common.photos.removeMessage') };
     if (!(await confirm({ ...question, confirmLabel: t('common.remove'), destructive: true }))) return;
     onShow(null);
     onRemove?.(unwanted);
@@ -63,21 +52,28 @@ export function PhotoViewer({ photos, index, onShow, onRemove }: PhotoViewerProp
           <IconButton icon="close" label={t('common.close')} onPress={() => onShow(null)} />
           <Inline>
             <IconButton
-              icon={isZoomed ? 'minus' : 'search'}
-              label={t(isZoomed ? 'common.photos.zoomOut' : 'common.photos.zoomIn')}
-              onPress={() => setZoomed(!isZoomed)}
+              icon="minus"
+              label={t('common.photos.zoomOut')}
+              disabled={step === 0}
+              onPress={() => setStep(step - 1)}
+            />
+            <IconButton
+              icon="add"
+              label={t('common.photos.zoomIn')}
+              disabled={step === ZOOMS.length - 1}
+              onPress={() => setStep(step + 1)}
             />
             {onRemove && (
               <IconButton
                 icon="trash"
-                label={t('common.photos.remove')}
+                label={t(`${words}.remove`)}
                 variant="danger"
                 onPress={() => void remove(photo)}
               />
             )}
-          </Inline>{' '}
+          </Inline>
         </Inline>
-        <ZoomedPhoto key={index} photo={photo} label={title} zoom={isZoomed ? ZOOM : 1} />
+        <ZoomedPhoto key={index} photo={photo} label={title} isPage={pages} zoom={ZOOMS[step] ?? 1} />
         <Inline gap={space.gutter} style={[styles.bar, styles.paging]}>
           <IconButton
             icon="back"
@@ -103,7 +99,6 @@ export function PhotoViewer({ photos, index, onShow, onRemove }: PhotoViewerProp
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colors.lightbox },
-  fill: { flex: 1 },
   bar: { padding: space.card },
   paging: { justifyContent: 'center' },
 });

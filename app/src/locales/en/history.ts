@@ -9,6 +9,7 @@ export const history = {
   was: 'was “{{from}}”',
   changed: '{{label}} changed',
   arrived: 'Reached the server {{time}}',
+  version: 'version {{number}}',
   lines: {
     added: 'Added',
     removed: 'Removed',
@@ -52,6 +53,10 @@ export const history = {
     changeAnswer: '{{who}} changed an answer',
     addPhoto: '{{who}} added a photo',
     removePhoto: '{{who}} removed a photo',
+    addPage: '{{who}} added a page to {{thing}}',
+    removePage: '{{who}} removed a page from {{thing}}',
+    movePage: '{{who}} reordered the pages of {{thing}}',
+    makeObsolete: '{{who}} made {{thing}} obsolete',
     start: '{{who}} started {{thing}}',
     complete: '{{who}} completed {{thing}}',
     close: '{{who}} closed {{thing}}',

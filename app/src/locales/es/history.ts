@@ -12,6 +12,7 @@ export const history: typeof english = {
   was: 'antes «{{from}}»',
   changed: 'Cambió: {{label}}',
   arrived: 'Llegó al servidor el {{time}}',
+  version: 'la versión {{number}}',
   lines: {
     added: 'Se añadió',
     removed: 'Se quitó',
@@ -55,6 +56,10 @@ export const history: typeof english = {
     changeAnswer: '{{who}} cambió una respuesta',
     addPhoto: '{{who}} añadió una foto',
     removePhoto: '{{who}} quitó una foto',
+    addPage: '{{who}} añadió una página a {{thing}}',
+    removePage: '{{who}} quitó una página de {{thing}}',
+    movePage: '{{who}} reordenó las páginas de {{thing}}',
+    makeObsolete: '{{who}} dejó obsoleta {{thing}}',
     start: '{{who}} inició {{thing}}',
     complete: '{{who}} completó {{thing}}',
     close: '{{who}} cerró {{thing}}',

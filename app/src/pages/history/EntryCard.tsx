@@ -32,7 +32,7 @@ export function EntryCard({ entry, showsSubject, wording }: EntryCardProps): Rea
           </Text>
           <Text variant="caption">{format.instant(entry.occurredAt)}</Text>
         </Inline>
-        {showsSubject && entry.subject !== null && (
+        {showsSubject && entry.entity !== 'documentVersion' && entry.subject !== null && (
           <Text variant="label" numberOfLines={3}>
             {entry.subject}
           </Text>

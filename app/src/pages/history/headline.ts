@@ -15,6 +15,10 @@ const LOOKS: Record<Verb, [IconName, Tone]> = {
   changeAnswer: ['edit', 'warning'],
   addPhoto: ['camera', 'neutral'],
   removePhoto: ['trash', 'warning'],
+  addPage: ['camera', 'neutral'],
+  removePage: ['trash', 'warning'],
+  movePage: ['repeat', 'neutral'],
+  makeObsolete: ['archive', 'neutral'],
   start: ['play', 'progress'],
   complete: ['tick', 'good'],
   close: ['lock', 'good'],
@@ -43,12 +47,15 @@ const IN_OTHER_WORDS: Record<string, Verb> = {
   'audit create': 'plan',
   'correctiveAction create': 'raise',
   'correctiveAction submit': 'submitEvidence',
+  'documentVersion addPhoto': 'addPage',
+  'documentVersion removePhoto': 'removePage',
 };
 
 function verbOf({ entity, action, diff }: HistoryEntry): Verb {
   if (entity === 'auditItem' && action === 'update' && diff.new?.result !== undefined) {
     return diff.old?.result === 'pending' ? 'answer' : 'changeAnswer';
   }
+  if (action === 'update' && diff.new?.fileIds !== undefined) return 'movePage';
   const verb = action.replace(/-(\w)/g, (_, letter: string) => letter.toUpperCase());
   return IN_OTHER_WORDS[`${entity} ${action}`] ?? (Object.hasOwn(LOOKS, verb) ? (verb as Verb) : 'update');
 }
@@ -64,7 +71,10 @@ export function headlineOf(entry: HistoryEntry, { t, personName }: Wording): Hea
   const verb = verbOf(entry);
   const [icon, tone] = LOOKS[verb];
   const who = entry.userId === null ? t('history.server') : personName(entry.userId) || t('history.someone');
-  const thing = t(`history.things.${entry.entity}`);
+  const thing =
+    entry.entity === 'documentVersion' && entry.subject !== null
+      ? t('history.version', { number: entry.subject })
+      : t(`history.things.${entry.entity}`);
   return {
     text: t(`history.verbs.${verb}`, { who, thing }),
     icon,

@@ -69,3 +69,11 @@ test('the server’s own changes, and verbs from a newer server, still read as s
   expect(told({ entity: 'equipment', action: 'mark-down' })).toEqual(['Ana marked the equipment as down']);
   expect(told({ entity: 'equipment', action: 'calibrate' })).toEqual(['Ana changed the equipment']);
 });
+
+test('a document’s version goes by its number, and its photos are pages', () => {
+  const version = { entity: 'documentVersion', subject: '2' } as const;
+  const diff = { old: { fileIds: ['a', 'b'] }, new: { fileIds: ['b', 'a'] } };
+  expect(told({ ...version, action: 'addPhoto', diff })).toEqual(['Ana added a page to version 2']);
+  expect(told({ ...version, diff })).toEqual(['Ana reordered the pages of version 2']);
+  expect(told({ ...version, action: 'makeObsolete' }, 'es')).toEqual(['Ana dejó obsoleta la versión 2']);
+});
