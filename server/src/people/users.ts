@@ -27,6 +27,7 @@ import { changeRoute, createRoute, getRoute } from '../records/resource';
 import type { Route } from '../records/route';
 import { findRecord, findRecords } from '../records/table';
 import type { AnyWrite, Write } from '../records/write';
+import { followLearner } from '../training/learners';
 import { departmentTable } from './departments';
 import { hashCode, newCode } from './secrets';
 import { ACCOUNTS_LOCK } from './signIn';
@@ -102,9 +103,10 @@ export const userRoutes: Route[] = [
     summary: 'Change a user’s name, role or departments, or deactivate them.',
     body: userEditSchema,
     allowed: mayManagePeople,
-    apply: async ({ db }, user, body, save) => {
-      const next = editUser(user, body, await countOtherAdmins(db, user.id));
-      await requireDepartments(db, next);
+    apply: async (write, user, body, save) => {
+      const next = editUser(user, body, await countOtherAdmins(write.db, user.id));
+      await requireDepartments(write.db, next);
+      await followLearner(write, next);
       return save(next);
     },
   }),
