@@ -1,20 +1,23 @@
 import { Refusal, statusOf } from '@hqms/domain/errors';
-import { LIMITS, MEGABYTE } from '@hqms/domain/records';
+import { MEGABYTE } from '@hqms/domain/records';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDuplicate } from '../db/engines';
 
-function refusalFor(error: FastifyError): Refusal {
+const inWords = (bytes: number): string =>
+  bytes < MEGABYTE ? `${bytes / 1024} KB` : `${bytes / MEGABYTE} MB`;
+
+function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   if (isDuplicate(error)) return new Refusal('duplicate');
   const status = error.statusCode ?? 500;
   if (status === 413)
-    return new Refusal('tooLarge', { params: { limit: `${LIMITS.jsonBytes / MEGABYTE} MB` } });
+    return new Refusal('tooLarge', { params: { limit: inWords(request.routeOptions.bodyLimit) } });
   if (status === 415) return new Refusal('unsupportedType');
   return new Refusal(status < 500 ? 'unreadable' : 'serverFault');
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, body, details } = refusalFor(error);
+  const { code, body, details } = refusalFor(error, request);
   if (code === 'serverFault') {
     // A database error's other fields can quote the row, and so a patient's words.
     request.log.error(
@@ -22,6 +25,7 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
       'Request failed',
     );
   }
-  if (code === 'tooManyRequests') reply.header('retry-after', details.params?.seconds);
-  reply.code(statusOf(code)).send(body);
+  const status = statusOf(code);
+  if (status === 429) reply.header('retry-after', details.params?.seconds);
+  reply.code(status).send(body);
 }
