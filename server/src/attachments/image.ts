@@ -12,6 +12,16 @@ export interface CleanPhoto {
 const SIGNATURES = { jpeg: Buffer.from('ffd8ff', 'hex'), png: Buffer.from('89504e470d0a1a0a', 'hex') };
 const FORMATS = ['jpeg', 'png'] as const;
 const THUMB_SIDE = 320;
+const LARGE_PIXELS = 16_000_000;
+
+let largePhotos: Promise<unknown> = Promise.resolve();
+
+/** A progressive or interlaced photo is decoded whole, which for a large one takes hundreds of megabytes. */
+function inTurn<T>(work: () => Promise<T>): Promise<T> {
+  const done = largePhotos.then(work);
+  largePhotos = done.catch(() => undefined);
+  return done;
+}
 
 /** Decodes the whole photo, turns it upright and writes it again without its location or other metadata. */
 export async function cleanPhoto(bytes: Buffer): Promise<CleanPhoto> {
@@ -29,9 +39,12 @@ export async function cleanPhoto(bytes: Buffer): Promise<CleanPhoto> {
   if (width * height > max * 1_000_000) throw new Refusal('tooManyPixels', { params: { max } });
 
   const small = image.clone().resize(THUMB_SIDE, THUMB_SIDE, { fit: 'inside', withoutEnlargement: true });
-  const [full, thumb] = await Promise.all([
-    (format === 'jpeg' ? image.jpeg({ quality: 88 }) : image.png()).toBuffer(),
-    small.flatten({ background: 'white' }).jpeg().toBuffer(),
-  ]).catch(damaged);
-  return { mime: `image/${format}`, full, thumb };
+  // Optimised coding would hold the whole photo in memory, to save a few percent of its size.
+  const full = format === 'jpeg' ? image.jpeg({ quality: 88, optimiseCoding: false }) : image.png();
+  const encode = async (): Promise<CleanPhoto> => ({
+    mime: `image/${format}`,
+    full: await full.toBuffer(),
+    thumb: await small.flatten({ background: 'white' }).jpeg().toBuffer(),
+  });
+  return (width * height > LARGE_PIXELS ? inTurn(encode) : encode()).catch(damaged);
 }
