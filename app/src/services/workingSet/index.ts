@@ -8,7 +8,8 @@ import { planningSet } from './planning';
 import { standardsSet } from './standards';
 import { trainingSet } from './training';
 
-const SETS = [auditsSet, standardsSet, planningSet, documentsSet, trainingSet, complaintsSet, maintenanceSet];
+/** Documents come last, since their pages take longest. */
+const SETS = [auditsSet, standardsSet, planningSet, trainingSet, complaintsSet, maintenanceSet, documentsSet];
 
 /** What the user's role may not read is passed over. */
 export async function fetchWorkingSet(workspace: Workspace): Promise<void> {
