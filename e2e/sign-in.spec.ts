@@ -28,9 +28,15 @@ test('1: the first user sets up the organisation and is its administrator', asyn
     await page.getByRole('radio', { name: /New York/ }).click();
     await button(page, 'Create organisation').click();
 
-    await expect(button(page, 'Open audits: 0')).toBeVisible();
-    await expect(button(page, 'Overdue actions: 0')).toBeVisible();
-    await expect(button(page, /^(Open|Overdue) .*: [1-9]/)).toHaveCount(0);
+    for (const label of [
+      'Open audits',
+      'Overdue actions',
+      'Open complaints',
+      'Overdue training',
+      'Overdue work orders',
+    ]) {
+      await expect(button(page, `${label}: 0`)).toBeVisible();
+    }
     await expect(page.getByText('Nothing yet')).toBeVisible();
     expect(page.url()).not.toContain(server.setupCode);
 

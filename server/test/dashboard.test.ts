@@ -1,5 +1,6 @@
 import { SEVERITIES } from '@hqms/domain/complaints';
 import { expect, it, onTestFinished } from 'vitest';
+import { approvedDocument } from './documentSteps';
 import { startHospital } from './support';
 
 it('gives each role figures that are the lengths of its own lists', async () => {
@@ -49,4 +50,27 @@ it('gives each role figures that are the lengths of its own lists', async () => 
       );
     }
   }
+});
+
+it('counts each user’s own work, and shows an administrator every audit that is ready to close', async () => {
+  const h = await startHospital();
+  onTestFinished(h.stop);
+  await h.answeredAudit(['nonCompliant']);
+  await h.officer.verb(`/audits/${(await h.answeredAudit(['compliant'])).id}`, 'complete');
+  await approvedDocument(h.officer);
+  const { id: programId } = await h.officer.post('/training-programs', {
+    title: 'Fire safety',
+    validityMonths: 12,
+    passMark: 100,
+    questions: [{ text: 'Use the lift?', options: ['Yes', 'No'], correctIndex: 1 }],
+  });
+  await h.manager.post('/training-assignments', { programId, dueDate: h.today(), userIds: [h.staff.id] });
+
+  expect(await h.staff.get('/dashboard/work')).toEqual({ owed: 1, training: 1, toAcknowledge: 1 });
+  expect(await h.officer.get('/dashboard/work')).toMatchObject({
+    unfinished: 1,
+    readyToClose: 1,
+    training: 0,
+  });
+  expect(await h.admin.get('/dashboard/work')).toMatchObject({ unfinished: 0, readyToClose: 1 });
 });

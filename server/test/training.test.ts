@@ -124,6 +124,17 @@ describe('assigning', () => {
     expect(await statusOf(h.officer, {})).toBe(422);
     expect(await listed(h.admin)).toEqual([]);
   });
+
+  it('follows a learner to another department, and is not overdue once they have left', async () => {
+    const assignment = await assign(await addProgram(), h.staff, '2025-01-19');
+    await changeUser(h.staff, { departmentIds: [h.pharmacy.id] });
+    expect(await listed(h.manager)).toEqual([]);
+    expect(await listed(h.officer, `overdue=true&departmentId=${h.pharmacy.id}`)).toMatchObject([
+      { id: assignment.id, version: 1, departmentId: h.pharmacy.id },
+    ]);
+    await changeUser(h.staff, { active: false });
+    expect((await h.officer.get('/dashboard')).overdueTraining).toBe(0);
+  });
 });
 
 describe('the quiz', () => {

@@ -1,29 +1,48 @@
 import type { ActionFilter } from '../actions';
-import type { AuditFilter } from '../audits';
+import { mayRunAudits, type AuditFilter } from '../audits';
 import { addDays } from '../calendar';
-import type { Id, Membership, Viewpoint } from '../records';
+import type { ComplaintFilter } from '../complaints';
+import { DOCUMENT_WORK, mayCreateDocuments, type DocumentFilter } from '../documents';
+import { mayMaintain, type OrderFilter } from '../maintenance';
+import { isAdmin, isOverseer, type Viewpoint } from '../records';
+import type { AssignmentFilter } from '../training';
 
 export type AuditWork = 'unfinished' | 'due' | 'readyToClose' | 'upcoming';
+export type ActionWork = 'owed' | 'toVerify';
+export type DocumentWork = keyof typeof DOCUMENT_WORK;
 
-/** The lists of audits that wait for their lead auditor. No audit is in two of them. */
-export function auditWork({ actor, today }: Viewpoint): Record<AuditWork, AuditFilter> {
-  const leadAuditorId = actor.userId;
+export interface WorkFilters
+  extends
+    Record<AuditWork, AuditFilter>,
+    Record<ActionWork, ActionFilter>,
+    Record<DocumentWork, DocumentFilter> {
+  complaints: ComplaintFilter;
+  orders: OrderFilter;
+  training: AssignmentFilter;
+}
+export type WorkKind = keyof WorkFilters;
+
+/** The reply to `GET /dashboard/work`: the length of each list that the reader has. */
+export type WorkCounts = Partial<Record<WorkKind, number>>;
+
+/** The lists of what waits for the reader, without those that their role never has. */
+export function workFilters({ actor, today }: Viewpoint): Partial<WorkFilters> {
+  const { userId } = actor;
+  const led = { leadAuditorId: userId };
+  const assigned = { open: true, assigneeId: userId };
   return {
-    unfinished: { leadAuditorId, status: 'inProgress' },
-    due: { leadAuditorId, status: 'planned', to: today },
-    readyToClose: { leadAuditorId, readyToClose: true },
-    upcoming: { leadAuditorId, status: 'planned', from: addDays(today, 1) },
+    owed: { owed: true },
+    training: { open: true, userId },
+    toAcknowledge: DOCUMENT_WORK.toAcknowledge,
+    ...(mayCreateDocuments(actor) && { toApprove: DOCUMENT_WORK.toApprove }),
+    ...(isOverseer(actor) && { toVerify: { toVerify: true }, complaints: assigned }),
+    ...(mayMaintain(actor) && { orders: assigned }),
+    ...(mayRunAudits(actor) && {
+      unfinished: { ...led, status: 'inProgress' },
+      due: { ...led, status: 'planned', to: today },
+      upcoming: { ...led, status: 'planned', from: addDays(today, 1) },
+      // Administrators see everyone's, so that an audit whose lead has left is still closed.
+      readyToClose: { ...(!isAdmin(actor) && led), readyToClose: true },
+    }),
   };
 }
-
-export const ACTION_WORK = {
-  owed: { owed: true },
-  toVerify: { toVerify: true },
-} as const satisfies Record<string, ActionFilter>;
-export type ActionWork = keyof typeof ACTION_WORK;
-
-/** For complaints and work orders alike. */
-export const assignedWork = ({ userId }: Membership): { open: true; assigneeId: Id } => ({
-  open: true,
-  assigneeId: userId,
-});

@@ -8,6 +8,7 @@ import type { Reading } from '../records/context';
 import { countOf } from '../records/lists';
 import { readRoute, type Area } from '../records/route';
 import { assignmentList } from '../training/lists';
+import { workCountsFor } from './work';
 
 async function openComplaints(reading: Reading): Promise<Record<Severity, number>> {
   const counts = SEVERITIES.map(async (severity) => [
@@ -33,6 +34,11 @@ export const dashboardArea: Area = {
       path: '/dashboard',
       summary: 'Count what is open or overdue. Each figure is the length of its filtered list for this user.',
       read: figuresFor,
+    }),
+    readRoute({
+      path: '/dashboard/work',
+      summary: 'Count each kind of work that waits for this user.',
+      read: workCountsFor,
     }),
   ],
 };

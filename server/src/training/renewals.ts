@@ -16,7 +16,10 @@ type Enrolment = Pick<TrainingAssignment, 'userId' | 'programId'>;
 const PER_TRANSACTION = 25;
 
 /** Expires one learner's lapsed passes of one program, and renews it if that leaves them without. */
-export async function renewIfDue(write: AnyWrite, { userId, programId }: Enrolment): Promise<void> {
+export async function renewIfDue(
+  write: AnyWrite,
+  { userId, programId }: Enrolment,
+): Promise<TrainingAssignment | null> {
   const { db } = write;
   await lockName(db, ASSIGNMENTS_LOCK);
   const history: TrainingAssignment[] = [];
@@ -27,7 +30,7 @@ export async function renewIfDue(write: AnyWrite, { userId, programId }: Enrolme
     history.push(aged);
   }
   const renewal = renewalOf(history, await findNamed(db, userTable, userId, 'userId'), write);
-  if (renewal) await write.insert(assignmentTable, renewal);
+  return renewal && write.insert(assignmentTable, renewal);
 }
 
 /** Those with a pass that has lapsed, and those whose passes all expired while they were deactivated. */

@@ -5,21 +5,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, type ButtonProps } from '../../components';
 import { useAppNavigation, useCanOpen } from '../../navigation';
-import { useActionCount } from '../../services/actions';
-import { useAuditCount } from '../../services/audits';
+import { actionResource } from '../../services/actions';
+import { auditResource } from '../../services/audits';
 import { complaintResource } from '../../services/complaints';
 import { useActor, useCount, useDepartments, useIsOnline, usePeople } from '../../services/core';
+import { useFigure } from '../../services/dashboard';
+import { documentResource } from '../../services/documents';
 import { orderResource } from '../../services/maintenance';
+import { assignmentResource } from '../../services/training';
+import { useWorkCount } from './work/useWorkCount';
 
 /** True once the server has said that this user can see no record at all. */
 export function useHasNothing(): boolean {
   const seesAudits = mayListAudits(useActor());
-  const audits = useAuditCount({}, { enabled: seesAudits });
+  const openAudits = useFigure(auditResource, { open: true }, (figures) => figures.openAudits);
+  // Counting whole tables is dear, and needless where the Dashboard already has something to show.
+  const options = { enabled: useWorkCount() === 0 && openAudits === 0 };
+  const audits = useCount(auditResource, {}, { enabled: options.enabled && seesAudits });
   const counts = [
     seesAudits ? audits : 0,
-    useActionCount({}),
-    useCount(complaintResource, {}),
-    useCount(orderResource, {}),
+    useCount(actionResource, {}, options),
+    useCount(complaintResource, {}, options),
+    useCount(orderResource, {}, options),
+    useCount(assignmentResource, {}, options),
+    useCount(documentResource, {}, options),
   ];
   return useIsOnline() && counts.every((count) => count === 0);
 }

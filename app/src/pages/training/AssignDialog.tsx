@@ -33,7 +33,7 @@ export function AssignDialog({ programId, onClose }: AssignDialogProps): ReactEl
     schema: newAssignmentsSchema,
     initialValues: {
       programId: programId ?? null,
-      target: 'people' as (typeof TARGETS)[number],
+      target: 'people',
       userIds: [] as Id[],
       departmentId: actor.departmentIds.length === 1 ? (actor.departmentIds[0] ?? null) : null,
       dueDate: addDays(today, RENEWAL_DAYS),

@@ -6,8 +6,14 @@ import { useAppNavigation } from '../../navigation';
 import { isRefusal, useRecord } from '../../services/core';
 import { documentResource } from '../../services/documents';
 
+interface ContentRowProps {
+  documentId: Id;
+  /** The user has its quiz to take. */
+  isToRead?: boolean;
+}
+
 /** Opens a program's document. Learners can read it only while it is approved. */
-export function ContentRow({ documentId: id }: { documentId: Id }): ReactElement {
+export function ContentRow({ documentId: id, isToRead }: ContentRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data: document, error } = useRecord(documentResource, id);
@@ -26,7 +32,7 @@ export function ContentRow({ documentId: id }: { documentId: Id }): ReactElement
       icon="document"
       tone="accent"
       title={document?.title ?? t('training.fields.document')}
-      caption={t('training.content.read')}
+      caption={t(isToRead ? 'training.content.read' : 'training.fields.document')}
       onPress={() => navigation.navigate('Document', { id })}
     />
   );

@@ -17,7 +17,7 @@ export function TrainingScreen(): ReactElement {
 
   const Section = section === 'programs' ? ProgramsSection : AssignmentsSection;
   const switcher = (
-    <Segmented
+    <Segmented<(typeof SECTIONS)[number]>
       label={t('common.tabs.Training')}
       options={SECTIONS.map((value) => ({ value, label: t(`training.sections.${value}`) }))}
       value={section}

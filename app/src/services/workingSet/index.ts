@@ -8,8 +8,8 @@ import { planningSet } from './planning';
 import { standardsSet } from './standards';
 import { trainingSet } from './training';
 
-/** Documents come last, since their pages take longest. */
-const SETS = [auditsSet, standardsSet, planningSet, trainingSet, complaintsSet, maintenanceSet, documentsSet];
+/** Training and documents come last, since their pages take longest. */
+const SETS = [auditsSet, standardsSet, planningSet, complaintsSet, maintenanceSet, trainingSet, documentsSet];
 
 /** What the user's role may not read is passed over. */
 export async function fetchWorkingSet(workspace: Workspace): Promise<void> {

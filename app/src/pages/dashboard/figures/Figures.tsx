@@ -7,6 +7,7 @@ import { OpenComplaints } from '../../complaints/OpenComplaints';
 import { OverdueOrders } from '../../maintenance/OverdueOrders';
 import { OpenAudits } from './OpenAudits';
 import { OverdueActions } from './OverdueActions';
+import { OverdueTraining } from './OverdueTraining';
 
 /** Each card counts with the filter that it opens, so a figure is always its list's length. */
 export function Figures(): ReactElement {
@@ -16,6 +17,7 @@ export function Figures(): ReactElement {
       {mayListAudits(actor) && <OpenAudits />}
       <OverdueActions />
       <OpenComplaints />
+      <OverdueTraining />
       <OverdueOrders />
     </Inline>
   );

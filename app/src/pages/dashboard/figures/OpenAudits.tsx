@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureCard } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
-import { useAuditCount } from '../../../services/audits';
+import { auditResource, useAuditCount } from '../../../services/audits';
+import { useFigure } from '../../../services/dashboard';
 
 const filter: AuditFilter = { open: true };
 
 export function OpenAudits(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const count = useAuditCount(filter);
+  const count = useFigure(auditResource, filter, (figures) => figures.openAudits);
   const late = useAuditCount({ late: true });
   const caption = late
     ? t('dashboard.figures.lateAudits', { count: late })

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureCard } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
-import { useActionCount, useActions } from '../../../services/actions';
+import { actionResource, useActions } from '../../../services/actions';
 import { useToday } from '../../../services/core';
+import { useFigure } from '../../../services/dashboard';
 
 const filter: ActionFilter = { overdue: true };
 
@@ -13,7 +14,7 @@ export function OverdueActions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
-  const count = useActionCount(filter);
+  const count = useFigure(actionResource, filter, (figures) => figures.overdueActions);
   const [oldest] = useActions(filter, { enabled: Boolean(count) }).items;
 
   function caption(): string {

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Card, EmptyState, ReadFallback, Rows, Text } from '../../../components';
-import { useWorkCount } from './useWorkCount';
-import { useWorkLists } from './useWorkLists';
+import { useWorkCounts } from '../../../services/dashboard';
+import { useWorkLists, waitingIn } from './useWorkLists';
 
 interface MyWorkProps {
   style?: StyleProp<ViewStyle>;
@@ -11,12 +11,15 @@ interface MyWorkProps {
 
 export function MyWork({ style }: MyWorkProps): ReactElement {
   const { t } = useTranslation();
-  const count = useWorkCount();
-  const lists = useWorkLists();
+  const counts = useWorkCounts();
+  const lists = useWorkLists({ withRows: true });
+  const count = waitingIn(lists);
   const rows = lists.flatMap((list) => list.rows);
-  const reads = lists.map((list) => list.read);
-  // Rows that arrived one list at a time would move under a finger.
-  const isLoading = reads.some((read) => read.loading);
+  // Offline, the device counts for itself.
+  const reads = [...(counts.offline ? [] : [counts]), ...lists.map((list) => list.read)];
+  // Rows that arrived one list at a time would move under a finger. New work later must not blank the card.
+  const [isLoading, setLoading] = useState(true);
+  if (isLoading && !reads.some((read) => read.loading)) setLoading(false);
   const error = reads.find((read) => read.error)?.error ?? null;
   const refetch = (): Promise<unknown> =>
     Promise.all(reads.filter((read) => read.error).map((read) => read.refetch()));
@@ -31,7 +34,7 @@ export function MyWork({ style }: MyWorkProps): ReactElement {
       {isLoading || error ? (
         <ReadFallback read={{ error, refetch }} />
       ) : (
-        rows.length === 0 && (
+        count + rows.length === 0 && (
           <EmptyState
             icon="tick"
             tone="good"

@@ -1,37 +1,49 @@
+import type { WorkKind } from '@hqms/domain/dashboard';
 import type { Stored } from '@hqms/domain/records';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components';
-import { useCount, useList, type ReadState, type Resource } from '../../../services/core';
+import { useIsOnline, useList, type ReadState, type Resource } from '../../../services/core';
+import { useWorkFigure } from '../../../services/dashboard';
 
 const MOST_ROWS = 3;
 
 /** One kind of work on the Dashboard. */
 export interface WorkList {
+  kind: WorkKind;
+  /** Undefined until it is known. */
+  count: number | undefined;
   read: ReadState;
   rows: ReactElement[];
 }
 
 interface WorkListOptions<T, F> {
-  filter: F;
-  enabled?: boolean;
+  kind: WorkKind;
+  /** Undefined when the user's role has no such work. */
+  filter: F | undefined;
+  withRows: boolean;
   most?: number;
   /** Give the row a key. */
   row: (record: T) => ReactElement;
-  allLabel: (count: number) => string;
   openAll: () => void;
 }
 
 /** The first few records of a list, and a row that opens the whole list when there are more. */
 export function useWorkList<T extends Stored, F extends object>(
   resource: Resource<T, F>,
-  { filter, enabled = true, most = MOST_ROWS, row, allLabel, openAll }: WorkListOptions<T, NoInfer<F>>,
+  { kind, filter, withRows, most = MOST_ROWS, row, openAll }: WorkListOptions<T, NoInfer<F>>,
 ): WorkList {
-  const read = useList(resource, filter, { enabled });
-  const count = useCount(resource, filter, { enabled }) ?? read.items.length;
+  const { t } = useTranslation();
+  const count = useWorkFigure(resource, filter, kind);
+  // Most lists are empty most of the time, and those are not asked for. Offline, the count may be the older.
+  const mayHaveRows = !useIsOnline() || Boolean(count);
+  const read = useList(resource, filter ?? ({} as F), {
+    enabled: withRows && filter !== undefined && mayHaveRows,
+  });
   const rows = read.items.slice(0, most).map(row);
-  if (count > most) {
-    const title = allLabel(count);
-    rows.push(<Row key={title} icon="more" tone="neutral" title={title} onPress={openAll} />);
+  if (withRows && count !== undefined && count > most) {
+    const title = t(`dashboard.work.more.${kind}`, { count });
+    rows.push(<Row key={kind} icon="more" tone="neutral" title={title} onPress={openAll} />);
   }
-  return { read, rows };
+  return { kind, count, read, rows };
 }

@@ -1,82 +1,88 @@
-import { mayRunAudits } from '@hqms/domain/audits';
-import {
-  ACTION_WORK,
-  assignedWork,
-  auditWork,
-  type ActionWork,
-  type AuditWork,
-} from '@hqms/domain/dashboard';
-import { mayMaintain } from '@hqms/domain/maintenance';
-import { isOverseer } from '@hqms/domain/records';
-import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../../navigation';
+import { workFilters } from '@hqms/domain/dashboard';
+import type { ActionWork, AuditWork, DocumentWork, WorkFilters } from '@hqms/domain/dashboard';
+import { useAppNavigation, type AppNavigation } from '../../../navigation';
 import { actionResource } from '../../../services/actions';
 import { auditResource } from '../../../services/audits';
 import { complaintResource } from '../../../services/complaints';
-import { useActor, useViewpoint } from '../../../services/core';
+import { useViewpoint } from '../../../services/core';
+import { documentResource } from '../../../services/documents';
 import { orderResource } from '../../../services/maintenance';
+import { assignmentResource } from '../../../services/training';
 import { ActionRow } from '../../actions/ActionRow';
 import { ComplaintRow } from '../../complaints/ComplaintRow';
+import { DocumentRow } from '../../documents/DocumentRow';
 import { OrderRow } from '../../maintenance/orders/OrderRow';
+import { AssignmentRow } from '../../training/assignments/AssignmentRow';
 import { AuditWorkRow } from './AuditWorkRow';
 import { useWorkList, type WorkList } from './useWorkList';
 
 const MOST_OWED = 6;
 
-function useAuditWork(kind: AuditWork): WorkList {
-  const { t } = useTranslation();
+interface Shared {
+  filters: Partial<WorkFilters>;
+  navigation: AppNavigation;
+  withRows: boolean;
+}
+
+const useAuditWork = (kind: AuditWork, { filters, navigation, withRows }: Shared): WorkList =>
+  useWorkList(auditResource, {
+    ...{ kind, withRows, filter: filters[kind] },
+    row: (audit) => <AuditWorkRow key={audit.id} audit={audit} />,
+    openAll: () => navigation.navigate('AuditList', { filter: filters[kind] ?? {} }),
+  });
+
+const useActionWork = (
+  kind: ActionWork,
+  { filters, navigation, withRows }: Shared,
+  most?: number,
+): WorkList =>
+  useWorkList(actionResource, {
+    ...{ kind, withRows, most, filter: filters[kind] },
+    row: (action) => <ActionRow key={kind + action.id} action={action} />,
+    openAll: () => navigation.navigate('ActionList', { filter: filters[kind] ?? {} }),
+  });
+
+const useDocumentWork = (kind: DocumentWork, { filters, navigation, withRows }: Shared): WorkList =>
+  useWorkList(documentResource, {
+    ...{ kind, withRows, filter: filters[kind] },
+    row: (document) => <DocumentRow key={kind + document.id} document={document} />,
+    openAll: () => navigation.navigate('Documents', { view: kind }),
+  });
+
+/** Every kind of work, in the order shown. Without rows it only counts, which takes one request. */
+export function useWorkLists({ withRows }: { withRows: boolean }): WorkList[] {
   const navigation = useAppNavigation();
   const viewpoint = useViewpoint();
-  const filter = auditWork(viewpoint)[kind];
-  return useWorkList(auditResource, {
-    filter,
-    enabled: mayRunAudits(viewpoint.actor),
-    row: (audit) => <AuditWorkRow key={audit.id} audit={audit} />,
-    allLabel: (count) => t(`dashboard.work.more.${kind}`, { count }),
-    openAll: () => navigation.navigate('AuditList', { filter }),
-  });
-}
-
-function useActionWork(kind: ActionWork, options: { enabled?: boolean; most?: number }): WorkList {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const filter = ACTION_WORK[kind];
-  return useWorkList(actionResource, {
-    ...options,
-    filter,
-    row: (action) => <ActionRow key={action.id} action={action} />,
-    allLabel: (count) => t(`dashboard.work.more.${kind}`, { count }),
-    openAll: () => navigation.navigate('ActionList', { filter }),
-  });
-}
-
-/** Every kind of work, in the order shown. `useWorkCount` counts the same lists. */
-export function useWorkLists(): WorkList[] {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const actor = useActor();
-  const assigned = assignedWork(actor);
-  const { assigneeId } = assigned;
+  const { userId } = viewpoint.actor;
+  const filters = workFilters(viewpoint);
+  const shared = { filters, navigation, withRows };
   return [
-    useAuditWork('unfinished'),
-    useActionWork('owed', { most: MOST_OWED }),
-    useAuditWork('due'),
-    useActionWork('toVerify', { enabled: isOverseer(actor) }),
-    useAuditWork('readyToClose'),
+    useAuditWork('unfinished', shared),
+    useActionWork('owed', shared, MOST_OWED),
+    useAuditWork('due', shared),
+    useActionWork('toVerify', shared),
+    useAuditWork('readyToClose', shared),
     useWorkList(complaintResource, {
-      filter: assigned,
-      enabled: isOverseer(actor),
+      ...{ kind: 'complaints', withRows, filter: filters.complaints },
       row: (one) => <ComplaintRow key={one.id} complaint={one} />,
-      allLabel: (count) => t('complaints.allMine', { count }),
-      openAll: () => navigation.navigate('Complaints', { assigneeId }),
+      openAll: () => navigation.navigate('Complaints', { assigneeId: userId }),
     }),
     useWorkList(orderResource, {
-      filter: assigned,
-      enabled: mayMaintain(actor),
+      ...{ kind: 'orders', withRows, filter: filters.orders },
       row: (one) => <OrderRow key={one.id} order={one} />,
-      allLabel: (count) => t('maintenance.allMine', { count }),
-      openAll: () => navigation.navigate('Maintenance', { section: 'orders', assigneeId }),
+      openAll: () => navigation.navigate('Maintenance', { section: 'orders', assigneeId: userId }),
     }),
-    useAuditWork('upcoming'),
+    useDocumentWork('toApprove', shared),
+    useWorkList(assignmentResource, {
+      ...{ kind: 'training', withRows, filter: filters.training },
+      row: (one) => <AssignmentRow key={one.id} assignment={one} />,
+      openAll: () => navigation.navigate('Training', { userId }),
+    }),
+    useDocumentWork('toAcknowledge', shared),
+    useAuditWork('upcoming', shared),
   ];
 }
+
+/** How much waits for the user now. Audits planned for a later day are listed but not counted. */
+export const waitingIn = (lists: readonly WorkList[]): number =>
+  lists.reduce((sum, { kind, count = 0 }) => sum + (kind === 'upcoming' ? 0 : count), 0);

@@ -59,7 +59,7 @@ function Summary({ assignment, program }: PartProps): ReactElement {
     <Card>
       <RecordHeading id={id} title={program.title} caption={learner} pills={[status, timing]} />
       <QuizResult assignment={assignment} passMark={program.passMark} />
-      {program.documentId && <ContentRow documentId={program.documentId} />}
+      {program.documentId && <ContentRow documentId={program.documentId} isToRead={isToTake} />}
       {isToTake && (
         <ButtonRow>
           <Button

@@ -3,8 +3,9 @@ import { mayAttempt, requireOpenAssignment } from '@hqms/domain/training';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadedScreen, Notice, Screen } from '../../../components';
+import { useProblemText } from '../../../locales';
 import { useParams } from '../../../navigation';
-import { useActor, useProblemText, useRecord } from '../../../services/core';
+import { useActor, useRecord } from '../../../services/core';
 import { assignmentResource, programResource } from '../../../services/training';
 import { QuizForm } from './QuizForm';
 
