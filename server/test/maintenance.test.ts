@@ -36,6 +36,19 @@ it('keeps asset tags unique, ignoring case, and the register for engineers and a
   }
 });
 
+it('finds orders and schedules by their equipment’s tag as it now is, together with their own words', async () => {
+  const [{ id }, other] = [await register({ assetTag: 'PUMP-17' }), await register()];
+  const order = await request(id);
+  await request(other.id);
+  await schedule(id, '2025-09-01');
+  await schedule(other.id, '2025-09-01');
+  expect((await h.staff.get('/work-orders?q=pump-17+beeps')).items).toEqual([order]);
+  expect(await h.engineer.get('/maintenance-schedules/count?q=pump-17')).toEqual({ count: 1 });
+  await h.engineer.patch(`/equipment/${id}`, { version: 1, assetTag: 'PUMP-18' });
+  expect(await h.staff.get('/work-orders/count?q=pump-17')).toEqual({ count: 0 });
+  expect(await h.staff.get('/work-orders/count?q=pump-18')).toEqual({ count: 1 });
+});
+
 describe('a schedule', () => {
   it('moves to 9 April when its 30-day order is completed on 10 March', async () => {
     const { id } = await schedule((await register()).id, '2025-03-05');

@@ -10,6 +10,7 @@ import {
 } from '@hqms/domain/maintenance';
 import type { Equipment, MaintenanceSchedule, WorkOrder } from '@hqms/domain/maintenance';
 import type { EquipmentFilter, OrderFilter, ScheduleFilter } from '@hqms/domain/maintenance';
+import { sql, type RawBuilder } from 'kysely';
 import { allOf, anyOf, compare, equals, holds, isOneOf, overseenBy } from '../records/conditions';
 import type { List } from '../records/lists';
 import { equipmentTable, orderTable, scheduleTable } from './tables';
@@ -17,6 +18,10 @@ import { equipmentTable, orderTable, scheduleTable } from './tables';
 export const OPEN_ORDER = isOneOf('status', OPEN_ORDER_STATUSES);
 
 const EXACT = ['status', 'equipmentId', 'assigneeId', 'departmentId'] as const;
+
+/** An order or a schedule is also found by its equipment's tag, name and location. */
+const withEquipment = (table: string): RawBuilder<string> =>
+  sql`(search || ' ' || (select search from equipment where equipment.id = ${sql.ref(`${table}.equipmentId`)}))`;
 
 export const equipmentList: List<Equipment, EquipmentFilter> = {
   table: equipmentTable,
@@ -29,6 +34,7 @@ export const scheduleList: List<MaintenanceSchedule, ScheduleFilter> = {
   table: scheduleTable,
   filter: scheduleFilterSchema,
   listing: scheduleListing,
+  searchText: withEquipment(scheduleTable.name),
   allowed: mayReadAllMaintenance,
   where: (filter) => [equals('equipmentId', filter.equipmentId)],
 };
@@ -37,6 +43,7 @@ export const orderList: List<WorkOrder, OrderFilter> = {
   table: orderTable,
   filter: orderFilterSchema,
   listing: orderListing,
+  searchText: withEquipment(orderTable.name),
   where: (filter, { actor, today }) => [
     mayReadAllMaintenance(actor)
       ? undefined
