@@ -14,6 +14,7 @@ const scoped = (others: Who[] = [], query: (h: Cast) => object = () => ({})) => 
 
 export const figureCases: Cases = {
   'GET /dashboard': by(MEMBERS),
+  'GET /dashboard/work': by(MEMBERS),
   'GET /insights/scores': scoped(),
   'GET /insights/findings': scoped(),
   'GET /insights/clauses': scoped([], (h) => ({ standardId: h.standard.id })),
