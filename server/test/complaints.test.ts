@@ -31,9 +31,12 @@ describe('the response date', () => {
   it.each([
     ['high', '2025-03-10T15:00:00Z', '2025-03-12'],
     ['high', '2025-03-14T15:00:00Z', '2025-03-18'],
+    ['high', '2025-03-15T15:00:00Z', '2025-03-18'],
     ['critical', '2025-03-15T15:00:00Z', '2025-03-18'],
     ['high', '2025-03-16T15:00:00Z', '2025-03-18'],
     ['low', '2025-03-14T15:00:00Z', '2025-03-28'],
+    ['low', '2025-03-15T15:00:00Z', '2025-03-28'],
+    ['low', '2025-03-16T15:00:00Z', '2025-03-28'],
     ['medium', '2025-03-16T15:00:00Z', '2025-03-28'],
     ['high', '2025-03-11T02:30Z', '2025-03-12'],
   ])('of a %s complaint received %s is %s', async (severity, receivedAt, responseDue) => {
@@ -97,6 +100,17 @@ it('moves only forwards, needs a resolution, and is final once closed unless an 
     expect.objectContaining({ action: 'reopen', userId: h.admin.id, reason: 'New facts' }),
   );
   expect((await h.admin.get(path)).resolvedAt).toBeNull();
+});
+
+it('may be resolved at once, is then no longer open, and keeps who raised it and when it was resolved', async () => {
+  const { path, reference } = await raise({}, h.staff);
+  const open = async () => (await h.officer.get(`/complaints/count?open=true&q=${reference}`)).count;
+  expect(await open()).toBe(1);
+  expect(await h.manager.verb(path, 'resolve', { resolution: 'Apologised.' })).toMatchObject({
+    raisedById: h.staff.id,
+    resolvedAt: expect.stringMatching(/^2025-04-01T15/),
+  });
+  expect(await open()).toBe(0);
 });
 
 it('is read by whoever raised it, and handled only by those who oversee its department', async () => {
