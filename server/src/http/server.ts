@@ -8,6 +8,7 @@ import type { Services } from '../records/context';
 import { JobPool } from '../records/jobs';
 import { createApp, type HttpOptions } from './app';
 import { AREAS } from './areas';
+import { faultOf } from './fault';
 
 const HOUR_MS = 3_600_000;
 const GRACE_MS = 10_000;
@@ -68,9 +69,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const app = await createApp(services, { ...options, webFolder: join(options.distFolder, 'web') });
   const runTasks = async (): Promise<void> => {
     for (const task of AREAS.flatMap((area) => area.tasks ?? [])) {
-      await task(services).catch((error: Error) =>
-        app.log.error({ stack: error.stack }, 'Scheduled task failed'),
-      );
+      await task(services).catch((error: Error) => app.log.error(faultOf(error), 'Scheduled task failed'));
     }
   };
   await runTasks();

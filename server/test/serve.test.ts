@@ -1,0 +1,121 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { readFile, stat } from 'node:fs/promises';
+import { request } from 'node:http';
+import { get } from 'node:https';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { PASSWORD, signIn } from './support';
+import { hqms } from './support/command';
+import { complaintFor } from './support/load';
+import { hospitalForTest, processForTest, storageForTest } from './support/scoped';
+
+function selfSigned(folder: string, name: string) {
+  const [cert, key] = [join(folder, `${name}.crt`), join(folder, `${name}.key`)];
+  const how = 'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -subj /CN=test';
+  const where = ['-addext', 'subjectAltName=IP:127.0.0.1', '-out', cert, '-keyout', key];
+  execFileSync('openssl', [...how.split(' '), ...where], { stdio: 'ignore' });
+  return { cert, key };
+}
+
+test('a certificate and its key serve HTTPS and nothing else', async () => {
+  const storage = await storageForTest();
+  const [{ cert, key }, other] = [
+    selfSigned(storage.dataFolder, 'own'),
+    selfSigned(storage.dataFolder, 'other'),
+  ];
+  const { url } = await processForTest(storage, ['--tls-cert', cert, '--tls-key', key]);
+  const [response] = await once(get(`${url}/health`, { ca: await readFile(cert) }), 'response');
+  expect(response.resume().statusCode).toBe(200);
+  await expect(fetch(`${url.replace('https:', 'http:')}/health`)).rejects.toThrow();
+
+  const refusal = async (...args) => (await hqms(storage, 'serve', '--port', '0', ...args)).stderr;
+  expect(await refusal('--tls-cert', cert)).toContain('Give both');
+  expect(await refusal('--tls-cert', cert, '--tls-key', other.key)).toContain(
+    'a certificate and its own key',
+  );
+  expect(await refusal('--tls-cert', cert, '--tls-key', `${key}x`)).toContain(`${key}x does not exist`);
+});
+
+test('plain HTTP beyond loopback must be asked for by name', async () => {
+  // A file where the folder should be stops the command just past that check, so it never listens.
+  const storage = { dataFolder: join(import.meta.filename, 'data') };
+  expect((await hqms(storage, 'serve', '--host', '0.0.0.0')).stderr).toContain('--allow-plain-http');
+  expect((await hqms(storage, 'serve', '--host', '0.0.0.0', '--allow-plain-http')).stderr).toContain(
+    'ENOTDIR',
+  );
+});
+
+test('replies and refusals carry the security headers, and the database is private', async () => {
+  const storage = await storageForTest('');
+  const { url } = await processForTest(storage);
+  for (const path of ['/health', '/audits', '/app/', '/nowhere']) {
+    const { headers } = await fetch(url + path, { headers: { origin: 'https://elsewhere.example' } });
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'content-security-policy': expect.stringMatching(/default-src 'self'.*script-src 'self';/),
+      'strict-transport-security': expect.stringContaining('max-age='),
+      'x-content-type-options': 'nosniff',
+      'x-frame-options': 'SAMEORIGIN',
+      'referrer-policy': 'no-referrer',
+    });
+    expect(headers.has('access-control-allow-origin')).toBe(false);
+  }
+  expect((await stat(join(storage.dataFolder, 'hqms.sqlite'))).mode & 0o777).toBe(0o600);
+});
+
+test.each(['SIGTERM', 'SIGINT'] as const)(
+  '%s lets a request in hand finish, and then ends well',
+  async (signal) => {
+    const hospital = await hospitalForTest();
+    const server = await processForTest(hospital.server.storage);
+    const headers = {
+      authorization: `Bearer ${hospital.officer.accessToken}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    };
+    const slow = request(`${server.url}/complaints`, { method: 'POST', headers });
+    await once(slow, 'continue');
+
+    const ended = server.stop(signal);
+    const isListening = () =>
+      fetch(`${server.url}/health`).then(
+        () => true,
+        () => false,
+      );
+    await expect.poll(isListening, { timeout: 8_000 }).toBe(false);
+    const [response] = await once(slow.end(JSON.stringify(complaintFor(hospital))), 'response');
+    expect(response.resume().statusCode).toBe(201);
+    expect(await ended).toMatchObject({
+      status: 0,
+      stdout: expect.stringMatching(/Stopped\.\n$/),
+      stderr: '',
+    });
+    expect((await hospital.officer.get('/complaints')).items).toHaveLength(1);
+  },
+);
+
+test('the log names a fault, and holds no token, password or patient’s words', async () => {
+  const hospital = await hospitalForTest();
+  const { db } = hospital.server.services;
+  const server = await processForTest(hospital.server.storage);
+  const officer = server.as(hospital.officer);
+  await signIn(officer);
+  const complaint = { ...complaintFor(hospital, 'Quillfeather fell'), patientRef: 'MRN-77120' };
+  await officer.post('/complaints', complaint);
+  await officer.get('/complaints?q=Quillfeather');
+  await officer.send('GET', '/nowhere/Quillfeather/%zz');
+  await officer.send('POST', '/complaints', { ...complaint, channel: 'Quillfeather' });
+  await officer.send('POST', '/auth/session', { identity: officer.identity, password: 'Quillfeather-guess' });
+
+  // A fault in the database, whose own report quotes the row on PostgreSQL.
+  await sql`alter table complaints add column broken integer default 1 check (broken = 1 and reference like '%1')`.execute(
+    db,
+  );
+  expect((await officer.send('POST', '/complaints', complaint)).status).toBe(500);
+
+  const { stdout, stderr } = await server.stop();
+  expect(stdout).toContain('"route":"/complaints"');
+  for (const secret of ['Quillfeather', 'MRN-77120', PASSWORD, officer.accessToken, officer.refreshToken])
+    expect(stdout + stderr).not.toContain(secret);
+});
