@@ -48,6 +48,7 @@ const STATUSES: Partial<Record<ErrorCode, number>> = {
   unsupportedType: 415,
   notAPhoto: 415,
   tooManyRequests: 429,
+  pastRequestLimit: 429,
   serverFault: 500,
 };
 

@@ -24,6 +24,7 @@ export const fieldCodes = {
 export const requestCodes = {
   unreadable: 'The request could not be read.',
   tooDeep: 'The request is nested deeper than {{max}} levels.',
+  pastRequestLimit: 'The limit is {{max}} requests a minute. Try again in {{seconds}} s.',
   signInRequired: 'Sign in to continue.',
   forbidden: 'Access denied.',
   noMembership: 'Ask your administrator for access.',

@@ -28,6 +28,7 @@ export const general: Record<ErrorCodeOf<'general'>, string> = {
   versionMismatch: 'Otra persona modificó este registro antes.',
   tooLarge: 'Supera el límite de {{limit}}.',
   unsupportedType: 'Aquí no se acepta este tipo de contenido.',
+  pastRequestLimit: 'El límite es de {{max}} solicitudes por minuto. Inténtelo de nuevo en {{seconds}} s.',
   tooManyRequests: 'Demasiadas solicitudes. Inténtelo de nuevo en {{seconds}} s.',
   invalid: 'Hay que corregir algunos campos.',
   keyReused: 'Esta clave de idempotencia se usó en otra solicitud.',
