@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, tones, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { RowText } from './Text';
 
 export interface PillProps {
   label: string;
@@ -16,9 +16,9 @@ export function Pill({ label, tone = 'neutral', icon, style }: PillProps): React
   return (
     <View style={[styles.pill, { backgroundColor: tones[tone].wash }, style]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text variant="small" tone={tone} style={styles.label}>
+      <RowText variant="small" tone={tone} style={styles.label}>
         {label}
-      </Text>
+      </RowText>
     </View>
   );
 }

@@ -35,8 +35,8 @@ const pressedBySpace = (onPress?: () => void): object => ({
   },
 });
 
-/** As on a device, a quick tap stays pressed for a moment. Its result then needs no frame before its own. */
-const LINGERING: object = { delayPressOut: 100 };
+/** As on a device, a press shows at once and stays for a moment. Its result then needs no frame before its own. */
+const LINGERING: object = { delayPressIn: 0, delayPressOut: 100 };
 
 /** Whatever can be tapped: it shrinks slightly under the finger and gives a light tick. */
 export function Pressable({ onPress, style, role = 'button', ...props }: PressableProps): ReactElement {

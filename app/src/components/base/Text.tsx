@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
 import { tones, typography, type TextVariant, type Tone } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
@@ -9,20 +10,24 @@ export interface TextProps extends NativeTextProps {
   centred?: boolean;
 }
 
-/** Reads no theme context, because a checklist mounts hundreds of these. */
-export function Text({ variant = 'body', tone, color, centred, style, ...props }: TextProps): ReactElement {
-  return (
-    <NativeText
-      {...props}
-      style={[
-        variants[variant],
-        tone && toned[tone],
-        centred && styles.centred,
-        color !== undefined && { color },
-        style,
-      ]}
-    />
-  );
+const styled = ({ variant = 'body', tone, color, centred, style, ...props }: TextProps): NativeTextProps => ({
+  ...props,
+  style: [
+    variants[variant],
+    tone && toned[tone],
+    centred && styles.centred,
+    color !== undefined && { color },
+    style,
+  ],
+});
+
+export function Text({ children, ...props }: TextProps): ReactElement {
+  return <PaperText {...styled(props)}>{children}</PaperText>;
+}
+
+/** `Text` without Paper's hooks and theme, for what a list or checklist draws by the hundred. */
+export function RowText(props: TextProps): ReactElement {
+  return <NativeText {...styled(props)} />;
 }
 
 /** The small capitals over a group of rows or fields. */

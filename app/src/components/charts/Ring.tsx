@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { colors, tones, type Tone } from '../../theme';
-import { Text } from '../base/Text';
+import { RowText } from '../base/Text';
 import { clampShare } from './ProgressBar';
 
 interface RingProps {
@@ -13,17 +13,19 @@ interface RingProps {
   caption?: string;
   tone?: Tone;
   size?: number;
+  /** Written in place of `label`, which still sets its size: a figure that redraws by itself. */
+  children?: ReactNode;
 }
 
 export const Ring = memo(function Ring(props: RingProps): ReactElement {
-  const { value, label, caption, tone = 'accent', size = 116 } = props;
+  const { value, label, caption, tone = 'accent', size = 116, children = label } = props;
   const fontSize = Math.round(size / Math.max(5, label.length * 0.95));
   return (
     <View accessible style={[styles.ring, { width: size, height: size, padding: thicknessAt(size) + 2 }]}>
       <Arc share={clampShare(value)} tone={tone} size={size} />
-      <Text variant="figure" maxFontSizeMultiplier={1.1} style={{ fontSize, lineHeight: fontSize * 1.2 }}>
-        {label}
-      </Text>
+      <RowText variant="figure" maxFontSizeMultiplier={1.1} style={{ fontSize, lineHeight: fontSize * 1.2 }}>
+        {children}
+      </RowText>
       {caption !== undefined && <Caption text={caption} />}
     </View>
   );
@@ -61,9 +63,9 @@ const Arc = memo(function Arc({
 
 const Caption = memo(function Caption({ text }: { text: string }): ReactElement {
   return (
-    <Text variant="caption" centred maxFontSizeMultiplier={1.1} style={styles.caption}>
+    <RowText variant="caption" centred maxFontSizeMultiplier={1.1} style={styles.caption}>
       {text}
-    </Text>
+    </RowText>
   );
 });
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../../theme';
 import { Pressable } from '../base/Pressable';
-import { Text } from '../base/Text';
+import { RowText } from '../base/Text';
 import { CheckMark } from '../controls/CheckMark';
 import type { Option } from '../controls/option';
 import { SearchField } from '../controls/SearchField';
@@ -46,9 +46,9 @@ export function OptionList<Value>({
         // A fixed height, so that the search field stays put while the list shrinks.
         style={[styles.list, isSearchable && styles.tall]}
         ListEmptyComponent={
-          <Text tone="neutral" centred style={styles.empty}>
+          <RowText tone="neutral" centred style={styles.empty}>
             {t(query ? 'common.states.noMatches' : 'common.form.nothingToChoose')}
-          </Text>
+          </RowText>
         }
         renderItem={({ item }) => {
           const chosen = isChosen(item.value);
@@ -60,11 +60,11 @@ export function OptionList<Value>({
               style={[styles.option, chosen && styles.chosen]}
             >
               <View style={styles.words}>
-                <Text variant={chosen ? 'strong' : 'body'}>{item.label}</Text>
+                <RowText variant={chosen ? 'strong' : 'body'}>{item.label}</RowText>
                 {item.caption ? (
-                  <Text variant="caption" numberOfLines={3}>
+                  <RowText variant="caption" numberOfLines={3}>
                     {item.caption}
-                  </Text>
+                  </RowText>
                 ) : null}
               </View>
               <CheckMark checked={chosen} round={role === 'radio'} />

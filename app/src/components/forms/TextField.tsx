@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Platform,
   StyleSheet,
   View,
+  type LayoutChangeEvent,
   type TextInput as NativeTextInput,
   type TextInputProps,
 } from 'react-native';
@@ -62,11 +63,19 @@ export function TextField(props: TextFieldProps): ReactElement {
   const [textHeight, setTextHeight] = useState(0);
   const heightOf = (count: number): number => count * lineHeight + 2 * PADDING;
   // A device's field grows with its text. A browser's has to be told to.
+  const grows = input.multiline && Platform.OS === 'web';
   const minHeight = Math.min(Math.max(heightOf(lines), input.value ? textHeight : 0), heightOf(MOST_LINES));
+
+  const width = useRef(0);
+  function measureAgain({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (width.current !== 0 && width.current !== layout.width) setTextHeight(0);
+    width.current = layout.width;
+  }
 
   return (
     <FieldFrame {...{ label, hideLabel, optional, hint, error, style }}>
       <View
+        onLayout={grows ? measureAgain : undefined}
         style={[
           fieldBox.box,
           isFocused && fieldBox.focused,
@@ -78,7 +87,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           {...input}
           dense
           // A browser's field starts two lines tall. On a device this would be its greatest height.
-          numberOfLines={input.multiline && Platform.OS === 'web' ? 1 : undefined}
+          numberOfLines={grows ? 1 : undefined}
           aria-label={label}
           aria-invalid={error !== undefined}
           accessibilityHint={error ?? hint}
@@ -86,9 +95,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           onChangeText={onChange}
           onSubmitEditing={input.multiline ? undefined : onSubmit}
           onContentSizeChange={
-            input.multiline && Platform.OS === 'web'
-              ? ({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)
-              : undefined
+            grows ? ({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height) : undefined
           }
           onFocus={() => setFocused(true)}
           onBlur={() => {

@@ -6,7 +6,7 @@ import { Text } from '../base/Text';
 import { InDockContext } from './dockContext';
 
 interface DockProps {
-  note?: string | null;
+  note?: ReactNode;
   children: ReactNode;
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, tones, type Tone } from '../../theme';
 import { Pressable } from '../base/Pressable';
 import { Inline } from '../base/Stack';
-import { Text } from '../base/Text';
+import { RowText } from '../base/Text';
 import { ProgressBar } from '../charts/ProgressBar';
 import { RowContent, type RowContentProps } from './Row';
 
@@ -34,12 +34,12 @@ export function RecordCard({
       {progress && (
         <>
           <Inline spread>
-            <Text variant="caption" style={styles.progressLabel}>
+            <RowText variant="caption" style={styles.progressLabel}>
               {progress.label}
-            </Text>
-            <Text variant="label" color={colors.text}>
+            </RowText>
+            <RowText variant="label" color={colors.text}>
               {progress.figure}
-            </Text>
+            </RowText>
           </Inline>
           <ProgressBar value={progress.value} tone={progress.tone ?? tone} />
         </>

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '../base/Icon';
 import { IconWell } from '../base/IconWell';
 import { Pill, type PillProps } from '../base/Pill';
 import { Pressable } from '../base/Pressable';
-import { Text } from '../base/Text';
+import { RowText } from '../base/Text';
 
 export interface RowContentProps {
   title: string;
@@ -34,13 +34,13 @@ export function RowContent({
       {leading ?? (icon && <IconWell icon={icon} tone={tone} />)}
       <View style={styles.middle}>
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={3}>
+          <RowText variant="strong" numberOfLines={3}>
             {title}
-          </Text>
+          </RowText>
           {caption ? (
-            <Text variant="caption" numberOfLines={3}>
+            <RowText variant="caption" numberOfLines={3}>
               {caption}
-            </Text>
+            </RowText>
           ) : null}
         </View>
         {status && <Pill {...status} />}
