@@ -2,6 +2,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { en } from './en';
 import { es } from './es';
 import { createFormat, dateOfDay, dayOfDate } from './format';
+import { sortByName } from './names';
 
 afterEach(() => vi.useRealTimers());
 
@@ -34,4 +35,9 @@ test('a score keeps its decimal, in the user’s language, and no score is not z
   expect(spanish.score(81.3)).toBe('81,3');
   expect(spanish.monthAndYear('2027-01')).toBe('enero 2027');
   expect(spanish.weekday(0)).toBe('domingo');
+});
+
+test('names sort by their numbers, whatever their case or accents', () => {
+  const sorted = ['Área 1', 'icu', 'Theatre', 'Ward 2', 'ward 3b', 'Ward 10'];
+  expect(sortByName([...sorted].reverse(), (name) => name)).toEqual(sorted);
 });
