@@ -32,7 +32,7 @@ export function PageThumb({ photo, index, total, onOpen, onMove }: PageThumbProp
         </Text>
       </Pressable>
       {onMove && total > 1 && (
-        <Inline spread>
+        <Inline spread style={styles.moves}>
           <IconButton
             icon="back"
             label={t('documents.pages.earlier', { number })}
@@ -53,6 +53,8 @@ export function PageThumb({ photo, index, total, onOpen, onMove }: PageThumbProp
 
 const styles = StyleSheet.create({
   page: { gap: space.xs },
+  // One fill under both arrows shows which page they belong to.
+  moves: { borderRadius: radius.round, backgroundColor: colors.field },
   sheet: {
     width: 2 * size.touch + space.sm,
     aspectRatio: Math.SQRT1_2,

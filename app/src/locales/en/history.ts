@@ -73,6 +73,7 @@ export const history = {
     resolve: '{{who}} resolved {{thing}}',
     assign: '{{who}} assigned {{thing}}',
     attempt: '{{who}} took the quiz',
+    expire: '{{who}} marked {{thing}} as expired',
     markDown: '{{who}} marked {{thing}} as down',
     returnToService: '{{who}} returned {{thing}} to service',
     retire: '{{who}} retired {{thing}}',

@@ -70,7 +70,7 @@ export const documents: typeof english = {
   form: {
     chooseFolder: 'Elegir una carpeta',
     folderHint: 'Elija una o escriba una nueva, como Clínica/Medicamentos.',
-    departmentHint: 'Sus responsables pueden redactarlo y aprobarlo. Todos pueden leerlo.',
+    departmentHint: 'Sus jefes pueden redactarlo y aprobarlo. Todos pueden leerlo.',
     reviewHint: 'Pasado este día aparece como Revisión vencida.',
     pagesNext: 'Después añadirá sus páginas.',
   },
@@ -99,7 +99,7 @@ export const documents: typeof english = {
     count_one: '{{count}} persona hasta ahora. Vea quién falta.',
     count_other: '{{count}} personas hasta ahora. Vea quién falta.',
     pending: 'Sin confirmar',
-    done: 'Confirmada',
+    done: 'Confirmadas',
     offline: 'Sin conexión solo se muestran las confirmaciones que este dispositivo ha cargado.',
     empty: { pending: 'Todos han confirmado la lectura', done: 'Nadie ha confirmado aún la lectura' },
   },

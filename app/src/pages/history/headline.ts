@@ -35,6 +35,7 @@ const LOOKS: Record<Verb, [IconName, Tone]> = {
   resolve: ['tick', 'good'],
   assign: ['person', 'progress'],
   attempt: ['training', 'progress'],
+  expire: ['clock', 'neutral'],
   markDown: ['warning', 'bad'],
   returnToService: ['tick', 'good'],
   retire: ['archive', 'neutral'],

@@ -15,14 +15,15 @@ interface FolderTreeProps {
   onOpen: (folder: string) => void;
 }
 
-/** The top folders, unfolded along the way to the open one. */
+/** The way to the open folder, and the folders in it. Other branches fold away, so that its documents show. */
 export function FolderTree({ counts, open, onOpen }: FolderTreeProps): ReactElement {
   const { t } = useTranslation();
   const unfolded = (parent: string): FolderCount[] =>
-    subfolders(counts, parent).flatMap((one) => [
-      one,
-      ...(isInFolder(open, one.folder) ? unfolded(one.folder) : []),
-    ]);
+    parent === open
+      ? subfolders(counts, parent)
+      : subfolders(counts, parent).flatMap((one) =>
+          isInFolder(open, one.folder) ? [one, ...unfolded(one.folder)] : [],
+        );
   const root = { folder: '', count: counts.reduce((sum, { count }) => sum + count, 0) };
 
   return (

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
-import { useCount } from '../../../services/core';
+import { useCount, useIsOnline } from '../../../services/core';
 import { acknowledgementResource } from '../../../services/documents';
 
 export function ReadersRow({ versionId }: { versionId: Id }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const count = useCount(acknowledgementResource, { versionId });
+  const count = useCount(acknowledgementResource, { versionId }, { enabled: useIsOnline() });
   return (
     <Row
       icon="people"

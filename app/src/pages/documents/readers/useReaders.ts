@@ -1,7 +1,7 @@
 import type { Instant } from '@hqms/domain/calendar';
 import type { Person } from '@hqms/domain/people';
 import type { Id } from '@hqms/domain/records';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useAll, useCount, usePeople, type ReadState } from '../../../services/core';
 import { acknowledgementResource } from '../../../services/documents';
 
@@ -15,7 +15,9 @@ export function useReaders(versionId: Id): ReadState & { items: Reader[] } {
   const { items: acknowledgements, ...state } = useAll(acknowledgementResource, { versionId });
   const count = useCount(acknowledgementResource, { versionId });
   // The few that the device happens to hold would make everyone else look as if they had not read it.
-  const loading = !state.offline && !state.error && (count === undefined || acknowledgements.length < count);
+  const [isComplete, setComplete] = useState(false);
+  if (!isComplete && count !== undefined && acknowledgements.length >= count) setComplete(true);
+  const loading = !isComplete && !state.offline && !state.error;
 
   const items = useMemo(() => {
     const times = new Map(acknowledgements.map(({ userId, at }) => [userId, at]));
