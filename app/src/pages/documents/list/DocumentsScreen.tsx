@@ -36,6 +36,8 @@ export function DocumentsScreen(): ReactElement {
   );
   const cards = (
     <RecordList
+      // Another folder starts at its top, where the tree is.
+      key={folder}
       list={list}
       header={tree || undefined}
       isFiltered={Boolean(q || folder)}
