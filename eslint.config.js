@@ -37,7 +37,7 @@ const MISSING_ON_HERMES = [
 ].map((use) => ({ ...use, message: 'Hermes lacks this.' }));
 
 export default defineConfig(
-  { ignores: ['**/dist/', '**/.expo/', '**/.cache/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', '**/.cache/', 'test-results/', 'app/{android,ios}/'] },
   js.configs.recommended,
   typescript.configs.recommended,
   { languageOptions: { globals: globals.node } },

@@ -4,6 +4,21 @@ import { LIMITS, MEGABYTE } from '@hqms/domain/records';
 import yauzl, { type Entry } from 'yauzl';
 
 const MOST_PARTS = 5_000;
+const MOST_DETAILS = 1_000_000;
+
+/** Any element but a row, a cell and their content, which the survey counts. */
+const DETAIL = /<(?![/?]|(?:\w{1,20}:)?(?:c|v|t|f|is|row)[\s/>])/g;
+
+/** Each text, style and merge of a cell becomes an object when read, however few bytes it takes. */
+function requireFewDetails(parts: Iterable<string>): void {
+  let count = 0;
+  for (const xml of parts) {
+    for (const details = xml.matchAll(DETAIL); !details.next().done;) {
+      if ((count += 1) > MOST_DETAILS)
+        throw new Refusal('importTooManyCells', { params: { max: MOST_DETAILS } });
+    }
+  }
+}
 
 /** The XML parts of a workbook by path. Sizes are added up before anything is unpacked, and yauzl holds each part to its size. */
 export async function unpackParts(bytes: Buffer): Promise<Map<string, string>> {
@@ -20,5 +35,6 @@ export async function unpackParts(bytes: Buffer): Promise<Map<string, string>> {
   for (const entry of entries.filter(({ fileName }) => /\.(xml|rels)$/.test(fileName))) {
     parts.set(entry.fileName, await text(await archive.openReadStreamPromise(entry)));
   }
+  requireFewDetails(parts.values());
   return parts;
 }
