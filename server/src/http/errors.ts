@@ -2,6 +2,7 @@ import { Refusal, statusOf } from '@hqms/domain/errors';
 import { MEGABYTE } from '@hqms/domain/records';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDuplicate } from '../db/engines';
+import { faultOf } from './fault';
 
 const inWords = (bytes: number): string =>
   bytes < MEGABYTE ? `${bytes / 1024} KB` : `${bytes / MEGABYTE} MB`;
@@ -19,11 +20,7 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, body, details } = refusalFor(error, request);
   if (code === 'serverFault') {
-    // A database error's other fields can quote the row, and so a patient's words.
-    request.log.error(
-      { route: request.routeOptions.url, code: error.code, stack: error.stack },
-      'Request failed',
-    );
+    request.log.error({ route: request.routeOptions.url, ...faultOf(error) }, 'Request failed');
   }
   const status = statusOf(code);
   if (status === 429) reply.header('retry-after', details.params?.seconds);
