@@ -111,7 +111,7 @@ test('a program is written and assigned to a department offline', async ({ page,
   await dialog(page).getByRole('radio', { name: 'A whole department' }).click();
   await choose(page, 'Department', 'Ward 4');
   await button(dialog(page), 'Assign').click();
-  await button(page, /To do: 2/).click();
+  await button(page, /To do:\s2/).click();
   await expect(button(page, /^Fire safety/)).toHaveCount(2);
 
   await page.context().setOffline(false);

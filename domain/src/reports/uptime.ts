@@ -41,7 +41,9 @@ export function uptimeSamples(assets: readonly ServiceRecord[], period: Period, 
     for (const { departmentId, life, spells } of lives) {
       const inService = overlapOf(life, month);
       if (inService.end <= inService.start) continue;
-      const down = spells.reduce((total, spell) => total + lengthOf(overlapOf(spell, inService)), 0);
+      const down = spells
+        .filter(({ start, end }) => start < inService.end && end > inService.start)
+        .reduce((total, spell) => total + lengthOf(overlapOf(spell, inService)), 0);
       const sample = samples.get(departmentId) ?? { date: month.date, departmentId, part: 0, whole: 0 };
       sample.part += (lengthOf(inService) - down) * 100;
       sample.whole += lengthOf(inService);

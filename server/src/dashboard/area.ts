@@ -1,9 +1,11 @@
-import { SEVERITIES, type Severity } from '@hqms/domain/complaints';
+import type { Severity } from '@hqms/domain/complaints';
 import type { DashboardFigures } from '@hqms/domain/dashboard';
+import { sql } from 'kysely';
 import { actionList } from '../actions/list';
 import { auditList } from '../audits/list';
 import { complaintList } from '../complaints/list';
 import { orderList } from '../maintenance/lists';
+import { allOf } from '../records/conditions';
 import type { Reading } from '../records/context';
 import { countOf } from '../records/lists';
 import { readRoute, type Area } from '../records/route';
@@ -11,11 +13,15 @@ import { assignmentList } from '../training/lists';
 import { workCountsFor } from './work';
 
 async function openComplaints(reading: Reading): Promise<Record<Severity, number>> {
-  const counts = SEVERITIES.map(async (severity) => [
-    severity,
-    await countOf(reading, complaintList, { open: true, severity }),
-  ]);
-  return Object.fromEntries(await Promise.all(counts)) as Record<Severity, number>;
+  const groups = await reading.db
+    .selectFrom('complaints')
+    .select(['severity', sql<number>`count(*)`.as('count')])
+    .where(allOf(complaintList.where({ open: true }, reading)))
+    .groupBy('severity')
+    .execute();
+  const counts = { low: 0, medium: 0, high: 0, critical: 0 };
+  for (const { severity, count } of groups) counts[severity] = count;
+  return counts;
 }
 
 async function figuresFor(reading: Reading): Promise<DashboardFigures> {

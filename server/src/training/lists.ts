@@ -19,13 +19,16 @@ export const OWED_TRAINING = allOf([OPEN_ASSIGNMENT, equals('learnerActive', tru
 
 const EXACT = ['userId', 'programId', 'status'] as const;
 
-/** The column is a JSON list of ids, and an id holds no wildcard. */
-const learnerIn = (departmentId: Id): Condition => sql`"learnerDepartmentIds" like ${`%${departmentId}%`}`;
+/** A user's departments are a JSON list of ids, and an id holds no wildcard. */
+const isMemberOf = (departmentId: Id): Condition => sql`"departmentIds" like ${`%${departmentId}%`}`;
+
+/** The same learners as `learnerDepartmentIds` gives, found through indexes instead of in every row. */
+const learnerIs = (user: Condition): Condition => sql`"userId" in (select id from users where ${user})`;
 
 function readableAssignments(actor: Membership): Condition {
   if (isQualityRole(actor)) return ALWAYS;
-  const monitored = mayMonitorTraining(actor) ? actor.departmentIds.map(learnerIn) : [];
-  return anyOf(compare('userId', '=', actor.userId), ...monitored);
+  if (!mayMonitorTraining(actor)) return compare('userId', '=', actor.userId);
+  return learnerIs(anyOf(compare('id', '=', actor.userId), ...actor.departmentIds.map(isMemberOf)));
 }
 
 export function readablePrograms(actor: Membership): Condition {
@@ -47,7 +50,7 @@ export const assignmentList: List<TrainingAssignment, AssignmentFilter> = {
   where: (filter, { actor, today }) => [
     readableAssignments(actor),
     ...EXACT.map((column) => equals(column, filter[column])),
-    filter.departmentId ? learnerIn(filter.departmentId) : undefined,
+    filter.departmentId ? learnerIs(isMemberOf(filter.departmentId)) : undefined,
     holds(filter.open, OWED_TRAINING),
     holds(filter.overdue, allOf([OWED_TRAINING, compare('dueDate', '<', today)])),
   ],

@@ -13,7 +13,7 @@ export const training = {
   months_other: '{{count}} months',
   questionCount_one: '{{count}} question',
   questionCount_other: '{{count}} questions',
-  progress: 'Passed: {{passed}} · To do: {{open}} · Overdue: {{overdue}}',
+  progress: 'Passed:\u00a0{{passed}} · To do:\u00a0{{open}} · Overdue:\u00a0{{overdue}}',
   sections: { assignments: 'Assignments', programs: 'Programs' },
   subtitles: {
     own: 'Read the document, then take the quiz',
@@ -86,7 +86,7 @@ export const training = {
   },
   quiz: {
     title: 'Quiz',
-    subtitle: 'Choose one answer to each question. The pass mark is {{passMark}}%.',
+    subtitle: 'Pass mark {{passMark}}%',
     take: 'Take quiz',
     retake: 'Retake quiz',
     submit: 'Hand in',

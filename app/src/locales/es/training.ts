@@ -15,7 +15,7 @@ export const training: typeof english = {
   months_other: '{{count}} meses',
   questionCount_one: '{{count}} pregunta',
   questionCount_other: '{{count}} preguntas',
-  progress: 'Aprobadas: {{passed}} · Pendientes: {{open}} · Vencidas: {{overdue}}',
+  progress: 'Aprobadas:\u00a0{{passed}} · Pendientes:\u00a0{{open}} · Vencidas:\u00a0{{overdue}}',
   sections: { assignments: 'Asignaciones', programs: 'Programas' },
   subtitles: {
     own: 'Lea el documento y responda al cuestionario',
@@ -88,13 +88,13 @@ export const training: typeof english = {
   },
   quiz: {
     title: 'Cuestionario',
-    subtitle: 'Elija una respuesta en cada pregunta. La nota mínima es {{passMark}} %.',
+    subtitle: 'Nota mínima: {{passMark}} %',
     take: 'Hacer el cuestionario',
     retake: 'Repetir el cuestionario',
     submit: 'Entregar',
     answered: '{{answered}} de {{total}} respondidas',
-    left_one: 'Falta responder {{count}} pregunta.',
-    left_other: 'Falta responder {{count}} preguntas.',
+    left_one: 'Falta {{count}} pregunta por responder.',
+    left_other: 'Faltan {{count}} preguntas por responder.',
     chooseOne: 'Elija una respuesta.',
   },
   result: {

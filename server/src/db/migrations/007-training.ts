@@ -24,7 +24,8 @@ export async function training({ recordTable, index, run }: Builder): Promise<vo
     expiresAt: 'text',
   });
   await index('trainingAssignments', 'dueDate', 'id');
-  await index('trainingAssignments', 'status', 'dueDate', 'id');
+  await index('trainingAssignments', 'status', 'dueDate', 'id', 'userId');
+  await index('trainingAssignments', 'userId', 'status', 'dueDate', 'id');
   await index('trainingAssignments', 'userId', 'programId', 'status');
   await index('trainingAssignments', 'programId', 'dueDate', 'id');
   await run(

@@ -14,7 +14,8 @@ export function MyWork({ style }: MyWorkProps): ReactElement {
   const counts = useWorkCounts();
   const lists = useWorkLists({ withRows: true });
   const count = waitingIn(lists);
-  const rows = lists.flatMap((list) => list.rows);
+  // A document can wait both to be approved and to be acknowledged. One row opens it.
+  const rows = [...new Map(lists.flatMap((list) => list.rows).map((row) => [row.key, row])).values()];
   // Offline, the device counts for itself.
   const reads = [...(counts.offline ? [] : [counts]), ...lists.map((list) => list.read)];
   // Rows that arrived one list at a time would move under a finger. New work later must not blank the card.

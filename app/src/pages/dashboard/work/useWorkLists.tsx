@@ -38,14 +38,14 @@ const useActionWork = (
 ): WorkList =>
   useWorkList(actionResource, {
     ...{ kind, withRows, most, filter: filters[kind] },
-    row: (action) => <ActionRow key={kind + action.id} action={action} />,
+    row: (action) => <ActionRow key={action.id} action={action} />,
     openAll: () => navigation.navigate('ActionList', { filter: filters[kind] ?? {} }),
   });
 
 const useDocumentWork = (kind: DocumentWork, { filters, navigation, withRows }: Shared): WorkList =>
   useWorkList(documentResource, {
     ...{ kind, withRows, filter: filters[kind] },
-    row: (document) => <DocumentRow key={kind + document.id} document={document} />,
+    row: (document) => <DocumentRow key={document.id} document={document} />,
     openAll: () => navigation.navigate('Documents', { view: kind }),
   });
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RecordMark, Row } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { useRecord } from '../../../services/core';
@@ -7,6 +8,7 @@ import { useAssignmentLook } from './useAssignmentLook';
 
 /** The user's own training, among their other work. */
 export function AssignmentRow({ assignment }: { assignment: ShownAssignment }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { program, tone, status, timing } = useAssignmentLook(assignment);
   // The working set may not have brought a new assignment's program yet.
@@ -16,7 +18,7 @@ export function AssignmentRow({ assignment }: { assignment: ShownAssignment }): 
       icon="training"
       tone={tone}
       title={program}
-      caption={status.label}
+      caption={`${t('common.tabs.Training')} · ${status.label}`}
       status={timing}
       trailing={<RecordMark id={assignment.id} />}
       onPress={() => navigation.navigate('TrainingAssignment', { id: assignment.id })}
