@@ -28,10 +28,18 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+const MINUTE_MS = 60_000;
+
+/** Asking for a zone's offset is slow, and nearly every call is about the present minute. */
+let lastOffset = { timeZone: '', minute: NaN, ms: 0 };
+
 /** The day that a calendar in `timeZone` shows at that moment. */
 export function localDay(instant: Instant, timeZone: string): Day {
-  const date = new Date(instant);
-  return toInstant(date.getTime() + tzOffset(timeZone, date) * 60_000).slice(0, 10);
+  const time = Date.parse(instant);
+  const minute = Math.floor(time / MINUTE_MS);
+  if (minute !== lastOffset.minute || timeZone !== lastOffset.timeZone)
+    lastOffset = { timeZone, minute, ms: tzOffset(timeZone, new Date(time)) * MINUTE_MS };
+  return toInstant(time + lastOffset.ms).slice(0, 10);
 }
 
 /** The first moment of `day` in `timeZone`. */

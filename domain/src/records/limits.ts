@@ -16,6 +16,7 @@ export const LIMITS = {
   programmeQuestions: 200_000,
   jsonBytes: 8 * MEGABYTE,
   jsonDepth: 20,
+  jsonValues: 100_000,
   importBytes: 10 * MEGABYTE,
   importUnpackedBytes: 100 * MEGABYTE,
   importRows: 20_000,

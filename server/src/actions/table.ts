@@ -10,7 +10,7 @@ import type { Id } from '@hqms/domain/records';
 import { auditTable, itemTable } from '../audits/tables';
 import type { Db } from '../db/open';
 import { allOf, compare } from '../records/conditions';
-import { findRecords, plain, selectRecords, type Table } from '../records/table';
+import { findRecords, plain, recordsNaming, selectRecords, type Table } from '../records/table';
 
 export const actionTable: Table<CorrectiveAction> = {
   entity: 'correctiveAction',
@@ -28,7 +28,7 @@ export const actionTable: Table<CorrectiveAction> = {
 };
 
 export const actionsOfAudit = (db: Db, auditId: Id): Promise<CorrectiveAction[]> =>
-  selectRecords(db, actionTable, compare('auditId', '=', auditId));
+  recordsNaming(db, actionTable, 'auditId', auditId);
 
 /** Devices choose ids, so an id alone does not say what kind of record it names. */
 export const actionsOfSource = (

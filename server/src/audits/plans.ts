@@ -1,7 +1,9 @@
 import type { Audit, AuditQuestion, PlannedAudit, PlanSources } from '@hqms/domain/audits';
+import { Refusal } from '@hqms/domain/errors';
 import type { Id } from '@hqms/domain/records';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/open';
+import { prepared } from '../db/prepared';
 import { sha256 } from '../files/digest';
 import { findNamed } from '../records/table';
 import type { AnyWrite, Note } from '../records/write';
@@ -27,13 +29,12 @@ export async function planById(db: Db, planId: string): Promise<AuditQuestion[]>
   return questions;
 }
 
+const selectPlanId = prepared((db, id: Id) => db.selectFrom('audits').select('planId').where('id', '=', id));
+
 export async function withQuestions(db: Db, audit: Audit): Promise<PlannedAudit> {
-  const { planId } = await db
-    .selectFrom('audits')
-    .select('planId')
-    .where('id', '=', audit.id)
-    .executeTakeFirstOrThrow();
-  return { ...audit, questions: await planById(db, planId) };
+  const [row] = (await selectPlanId(db, audit.id)).rows;
+  if (!row) throw new Refusal('notFound');
+  return { ...audit, questions: await planById(db, row.planId) };
 }
 
 export function planIdOf(questions: readonly AuditQuestion[]): string {

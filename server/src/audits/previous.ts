@@ -8,6 +8,7 @@ import {
 import type { Id } from '@hqms/domain/records';
 import { sql } from 'kysely';
 import type { Db } from '../db/open';
+import { prepared } from '../db/prepared';
 import type { Schema } from '../db/schema';
 import { planById, planIdOf } from './plans';
 
@@ -36,20 +37,29 @@ export async function dropOutcome(db: Db, auditId: Id): Promise<void> {
   await db.deleteFrom('auditOutcomes').where('auditId', '=', auditId).execute();
 }
 
+const selectEarlier = prepared((db, departmentId: Id, standardId: Id, completedAt: string, auditId: Id) =>
+  db
+    .selectFrom('auditOutcomes')
+    .selectAll()
+    .where('departmentId', '=', departmentId)
+    .where('standardId', '=', standardId)
+    .where(sql<boolean>`("completedAt", "auditId") < (${completedAt}, ${auditId})`)
+    .orderBy('completedAt', 'desc')
+    .orderBy('auditId', 'desc')
+    .limit(sql.lit(BATCH)),
+);
+
 /** The department's earlier finished audits against the same standard, latest first. */
 async function* earlierOutcomes(db: Db, audit: PlannedAudit): AsyncGenerator<Outcome> {
   let before = { completedAt: audit.completedAt ?? '9999', auditId: audit.id };
   for (;;) {
-    const outcomes = await db
-      .selectFrom('auditOutcomes')
-      .selectAll()
-      .where('departmentId', '=', audit.departmentId)
-      .where('standardId', '=', audit.standardId)
-      .where(sql<boolean>`("completedAt", "auditId") < (${before.completedAt}, ${before.auditId})`)
-      .orderBy('completedAt', 'desc')
-      .orderBy('auditId', 'desc')
-      .limit(BATCH)
-      .execute();
+    const { rows: outcomes } = await selectEarlier(
+      db,
+      audit.departmentId,
+      audit.standardId,
+      before.completedAt,
+      before.auditId,
+    );
     yield* outcomes;
     const last = outcomes[BATCH - 1];
     if (!last) return;
@@ -57,9 +67,16 @@ async function* earlierOutcomes(db: Db, audit: PlannedAudit): AsyncGenerator<Out
   }
 }
 
+const selectUnfixed = prepared((db, auditId: Id) =>
+  db
+    .selectFrom('correctiveActions')
+    .select('questionId')
+    .where('auditId', '=', auditId)
+    .where('status', '<>', 'verified'),
+);
+
 async function unfixedQuestions(db: Db, auditId: Id): Promise<Id[]> {
-  const actions = db.selectFrom('correctiveActions').select('questionId').where('auditId', '=', auditId);
-  const rows = await actions.where('status', '<>', 'verified').execute();
+  const { rows } = await selectUnfixed(db, auditId);
   return [...new Set(rows.flatMap((row) => row.questionId ?? []))];
 }
 

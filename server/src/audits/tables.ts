@@ -1,8 +1,7 @@
 import { auditListing, itemListing, mayReadAudit, type Audit, type AuditItem } from '@hqms/domain/audits';
 import type { Id } from '@hqms/domain/records';
 import type { Db } from '../db/open';
-import { compare } from '../records/conditions';
-import { plain, selectRecords, type Table } from '../records/table';
+import { plain, recordsNaming, type Table } from '../records/table';
 
 export const auditTable: Table<Audit> = {
   entity: 'audit',
@@ -41,4 +40,4 @@ export const itemTable: Table<AuditItem> = {
 };
 
 export const itemsOf = (db: Db, auditId: Id): Promise<AuditItem[]> =>
-  selectRecords(db, itemTable, compare('auditId', '=', auditId), 'position');
+  recordsNaming(db, itemTable, 'auditId', auditId, 'position');

@@ -1,10 +1,10 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@hqms/domain/records';
 import Fastify, { type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Services } from '../records/context';
 import { sendError } from './errors';
 import { acceptJson } from './json';
@@ -38,7 +38,9 @@ export async function createApp(services: Services, options: HttpOptions): Promi
   });
   app.setErrorHandler(sendError);
   acceptJson(app);
-  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  // Helmet's Fastify plug-in would work out the same headers again for every request.
+  const secure = helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  app.addHook('onRequest', (request, reply, next) => secure(request.raw, reply.raw, () => next()));
   if (options.allowedOrigins) {
     await app.register(cors, { origin: options.allowedOrigins, methods: ['GET', 'POST', 'PATCH', 'DELETE'] });
   }

@@ -33,6 +33,9 @@ export const ROUTES: Route[] = [
   ...AREAS.flatMap((area) => area.routes),
 ];
 
+/** Records shrink almost as far at the quickest level, and a page of them takes less time than a stream to set up. */
+const QUICK_GZIP = { zlibOptions: { level: 1 }, syncThreshold: 131_072 };
+
 function sendFile(reply: FastifyReply, { type, content, filename }: FileReply): FastifyReply {
   if (filename) {
     const name = encodeURIComponent(filename).replace(
@@ -70,6 +73,7 @@ export function addRoutes(app: FastifyInstance, services: Services, requestsPerM
       method: route.method,
       url: route.path,
       ...(route.access === 'public' && { bodyLimit: 16_384 }),
+      compress: QUICK_GZIP,
       onRequest: (request) => admit(route, request),
       handler: async (request, reply) => {
         const result = await route.handle({ services, request, caller: request.caller });

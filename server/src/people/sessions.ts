@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { toInstant, type Instant } from '@hqms/domain/calendar';
 import { Refusal } from '@hqms/domain/errors';
 import type { Tokens } from '@hqms/domain/people';
-import type { Id, Role } from '@hqms/domain/records';
-import { CompiledQuery } from 'kysely';
-import { isPostgres } from '../db/engines';
+import type { Id } from '@hqms/domain/records';
 import type { Db } from '../db/open';
+import { prepared } from '../db/prepared';
 import { sha256 } from '../files/digest';
 import { nowOf, type Caller, type Services } from '../records/context';
 import { organisationTable } from '../records/members';
@@ -94,26 +93,20 @@ export async function refreshSession(services: Services, refreshToken: string): 
   return tokens;
 }
 
-interface CallerRow extends PairInSession {
-  expiresAt: Instant;
-  accountId: Id;
-  identity: string;
-  displayName: string;
-  role: Role | null;
-  departmentIds: string | null;
-  active: number | null;
-}
-
-// Every request runs this, so it is written out once.
-const callerSql = (mark: string): string => `
-  select o.*, p."sessionId", p."accessHash", p.parent, p."expiresAt", s."currentPair", s."startedAt", s."usedAt",
-    s."accountId", a.identity, coalesce(u."displayName", a."displayName") as "displayName", u.role, u."departmentIds", u.active
-  from "tokenPairs" p
-  join sessions s on s.id = p."sessionId"
-  join accounts a on a.id = s."accountId"
-  left join users u on u.id = a.id
-  left join organisations o on o.id = u."orgId"
-  where p."accessHash" = ${mark}`;
+const selectCaller = prepared((db, accessHash: string) =>
+  db
+    .selectFrom('tokenPairs as p')
+    .innerJoin('sessions as s', 's.id', 'p.sessionId')
+    .innerJoin('accounts as a', 'a.id', 's.accountId')
+    .leftJoin('users as u', 'u.id', 'a.id')
+    .leftJoin('organisations as o', 'o.id', 'u.orgId')
+    .selectAll('o')
+    .select(['p.sessionId', 'p.accessHash', 'p.parent', 'p.expiresAt'])
+    .select(['s.currentPair', 's.startedAt', 's.usedAt', 's.accountId'])
+    .select(['a.identity', 'u.role', 'u.departmentIds', 'u.active'])
+    .select(({ fn }) => fn.coalesce('u.displayName', 'a.displayName').as('displayName'))
+    .where('p.accessHash', '=', accessHash),
+);
 
 /** Who holds this access token. Polling in the background does not keep a sign-in alive. */
 export async function authenticate(
@@ -123,8 +116,7 @@ export async function authenticate(
 ): Promise<Caller> {
   const { db } = services;
   const now = nowOf(services);
-  const query = CompiledQuery.raw(callerSql(isPostgres(db) ? '$1' : '?'), [sha256(accessToken)]);
-  const [row] = (await db.executeQuery<CallerRow>(query)).rows;
+  const [row] = (await selectCaller(db, sha256(accessToken))).rows;
   if (!row || row.expiresAt <= now || !isAlive(row, now) || !(await takeIntoUse(db, row)))
     throw new Refusal('signInRequired');
 

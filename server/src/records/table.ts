@@ -1,12 +1,13 @@
 import { redact, type Entity } from '@hqms/domain/entities';
 import { Refusal, refuseField } from '@hqms/domain/errors';
 import { searchText, type Id, type Membership, type Stored } from '@hqms/domain/records';
-import type { Kysely, SqlBool, Expression } from 'kysely';
+import type { SqlBool, Expression } from 'kysely';
 import { inBatches } from '../db/engines';
 import type { Db } from '../db/open';
 import type { Schema } from '../db/schema';
+import { anyTable, selectRows, type AnyRow } from './rows';
 
-export type AnyRow = Record<string, unknown>;
+export { anyTable, type AnyRow };
 
 type ColumnKind = 'plain' | 'flag' | 'json';
 
@@ -37,21 +38,30 @@ const STORED_COLUMNS: Record<keyof Stored, ColumnKind> = {
   changedById: 'plain',
 };
 
-const columnLists = new WeakMap<object, [string, ColumnKind][]>();
-
-function columnsOf<T extends Stored>(table: Table<T>): [string, ColumnKind][] {
-  let columns = columnLists.get(table);
-  if (!columns) columnLists.set(table, (columns = Object.entries({ ...STORED_COLUMNS, ...table.columns })));
-  return columns;
+interface Layout {
+  columns: [string, ColumnKind][];
+  /** Copying an object that has every field is much quicker than adding them one by one. */
+  blank: AnyRow;
 }
 
-/** The database as code that serves every table sees it. */
-export const anyTable = (db: Db): Kysely<Record<string, AnyRow>> =>
-  db as unknown as Kysely<Record<string, AnyRow>>;
+const layouts = new WeakMap<object, Layout>();
+
+function layoutOf<T extends Stored>(table: Table<T>): Layout {
+  let layout = layouts.get(table);
+  if (!layout) {
+    const columns = Object.entries<ColumnKind>({ ...STORED_COLUMNS, ...table.columns });
+    layouts.set(
+      table,
+      (layout = { columns, blank: Object.fromEntries(columns.map(([name]) => [name, null])) }),
+    );
+  }
+  return layout;
+}
 
 export function decode<T extends Stored>(table: Table<T>, row: object): T {
-  const record: AnyRow = {};
-  for (const [name, kind] of columnsOf(table)) {
+  const { columns, blank } = layoutOf(table);
+  const record: AnyRow = { ...blank };
+  for (const [name, kind] of columns) {
     const value = (row as AnyRow)[name];
     if (kind === 'plain' || value === null) record[name] = value;
     else record[name] = kind === 'flag' ? value === 1 : JSON.parse(value as string);
@@ -62,14 +72,14 @@ export function decode<T extends Stored>(table: Table<T>, row: object): T {
 /** Those of `values` that the table stores. */
 export function storedValues<T extends Stored>(table: Table<T>, values: Partial<T>): AnyRow {
   const kept: AnyRow = {};
-  for (const [name] of columnsOf(table)) if (name in values) kept[name] = (values as AnyRow)[name];
+  for (const [name] of layoutOf(table).columns) if (name in values) kept[name] = (values as AnyRow)[name];
   return kept;
 }
 
 /** The columns for `values`, which are some or all of the fields of `record`. */
 export function encode<T extends Stored>(table: Table<T>, values: Partial<T>, record: T): AnyRow {
   const row: AnyRow = { search: searchText(table.searchable?.(record) ?? []), ...table.derived?.(record) };
-  for (const [name, kind] of columnsOf(table)) {
+  for (const [name, kind] of layoutOf(table).columns) {
     const value = (values as AnyRow)[name];
     if (value === undefined) continue;
     if (kind === 'plain' || value === null) row[name] = value;
@@ -88,9 +98,19 @@ export async function selectRecords<T extends Stored>(
   return rows.map((row) => decode(table, row));
 }
 
+/** The records whose `column` names `id`, such as an audit's items. */
+export async function recordsNaming<T extends Stored>(
+  db: Db,
+  table: Table<T>,
+  column: keyof T & string,
+  id: Id,
+  orderBy?: keyof T & string,
+): Promise<T[]> {
+  return (await selectRows(db, table.name, column, id, orderBy)).map((row) => decode(table, row));
+}
+
 export async function findRecord<T extends Stored>(db: Db, table: Table<T>, id: Id): Promise<T | undefined> {
-  const row = await anyTable(db).selectFrom(table.name).selectAll().where('id', '=', id).executeTakeFirst();
-  return row && decode(table, row);
+  return (await recordsNaming(db, table, 'id', id))[0];
 }
 
 export async function findRecords<T extends Stored>(

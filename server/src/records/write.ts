@@ -4,10 +4,11 @@ import { Refusal, refuseField } from '@hqms/domain/errors';
 import type { Diff } from '@hqms/domain/history';
 import type { Organisation } from '@hqms/domain/people';
 import { changedFields, type Id, type Membership, type Setting, type Stored } from '@hqms/domain/records';
-import { inBatches, isDuplicate, locking } from '../db/engines';
+import { isDuplicate } from '../db/engines';
 import type { Db } from '../db/open';
 import type { Schema } from '../db/schema';
 import { nowOf, type Services } from './context';
+import { insertRows, lockRows, updateRow } from './rows';
 import { anyTable, decode, encode, storedValues, type AnyRow, type Table } from './table';
 
 export interface Note {
@@ -59,12 +60,9 @@ export class Write<Actor extends Membership | undefined = Membership> implements
   async lock<T extends Stored>(table: Table<T>, id: Id): Promise<T> {
     const known = this.held.get(table.name + id);
     if (known) return known as T;
-    const db = anyTable(this.db);
-    if (table.parent) {
-      const parentId = db.selectFrom(table.name).select(table.parent.key).where('id', '=', id);
-      await this.lockWhere(table.parent.table, parentId);
-    }
-    const record = await this.lockWhere(table, id);
+    const { parent } = table;
+    if (parent) await this.lockRow(parent.table, id, { table: table.name, key: parent.key });
+    const record = await this.lockRow(table, id);
     if (!record) throw new Refusal('notFound');
     return record;
   }
@@ -99,10 +97,8 @@ export class Write<Actor extends Membership | undefined = Membership> implements
     hidden?: AnyRow,
   ): Promise<void> {
     try {
-      for (const batch of inBatches(records)) {
-        const rows = batch.map((record) => ({ ...encode(table, record, record), ...hidden }));
-        await anyTable(this.db).insertInto(table.name).values(rows).execute();
-      }
+      const rows = records.map((record) => ({ ...encode(table, record, record), ...hidden }));
+      await insertRows(this.db, table.name, rows);
     } catch (error) {
       if (isDuplicate(error)) throw new Refusal('duplicate');
       throw error;
@@ -154,9 +150,12 @@ export class Write<Actor extends Membership | undefined = Membership> implements
     return record;
   }
 
-  private async lockWhere<T extends Stored>(table: Table<T>, id: unknown): Promise<T | undefined> {
-    const query = anyTable(this.db).selectFrom(table.name).selectAll().where('id', '=', id);
-    const row = await locking(this.db, query).executeTakeFirst();
+  private async lockRow<T extends Stored>(
+    table: Table<T>,
+    id: Id,
+    child?: { table: string; key: string },
+  ): Promise<T | undefined> {
+    const [row] = await lockRows(this.db, table.name, id, child);
     return row && this.hold(table, decode(table, row));
   }
 
@@ -171,7 +170,7 @@ export class Write<Actor extends Membership | undefined = Membership> implements
     const values = { ...changes, updatedAt } as Partial<T>;
     const stored = { ...(storedValues(table, before) as T), ...values };
     const row = { ...encode(table, values, stored), ...hidden };
-    await anyTable(this.db).updateTable(table.name).set(row).where('id', '=', before.id).execute();
+    await updateRow(this.db, table.name, before.id, row);
     return this.hold(table, stored);
   }
 
@@ -193,8 +192,8 @@ export class Write<Actor extends Membership | undefined = Membership> implements
     };
   }
 
-  private async storeLog(rows: LogRow[]): Promise<void> {
-    for (const batch of inBatches(rows)) await this.db.insertInto('auditLogs').values(batch).execute();
+  private storeLog(rows: LogRow[]): Promise<void> {
+    return insertRows(this.db, 'auditLogs', rows);
   }
 }
 

@@ -4,6 +4,7 @@ import type { Id, Membership } from '@hqms/domain/records';
 import { field } from '@hqms/domain/validation';
 import type { AnyObjectSchema, InferType } from 'yup';
 import type { Db } from '../db/open';
+import { prepared } from '../db/prepared';
 import { sha256 } from '../files/digest';
 import type { Reading } from './context';
 import { requireMembership } from './members';
@@ -40,16 +41,23 @@ function occurredAtOf(call: Call): Instant | undefined {
   return given && toInstant(given);
 }
 
+const insertKey = prepared((db, userId: Id, key: Id, requestHash: string) =>
+  db
+    .insertInto('idempotencyKeys')
+    .values({ userId, key, requestHash, receipt: '' })
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
+const keepReceipt = prepared((db, userId: Id, key: Id, receipt: string) =>
+  db.updateTable('idempotencyKeys').set({ receipt }).where('userId', '=', userId).where('key', '=', key),
+);
+
 /**
  * Claims the key, or returns the receipt that it already has. Claiming by insert makes a concurrent
  * twin wait for this transaction, and a refusal rolls the claim back.
  */
 async function claimKey(db: Db, userId: Id, key: Id, requestHash: string): Promise<string | undefined> {
-  const claim = db.insertInto('idempotencyKeys').values({ userId, key, requestHash, receipt: '' });
-  const { numInsertedOrUpdatedRows } = await claim
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  if (numInsertedOrUpdatedRows) return undefined;
+  if ((await insertKey(db, userId, key, requestHash)).numAffectedRows) return undefined;
   const known = db
     .selectFrom('idempotencyKeys')
     .selectAll()
@@ -76,8 +84,7 @@ export function runWrite<Receipt>(call: Call, { act, replay, content }: Steps<Re
     const earlier = await claimKey(db, userId, key, requestHash);
     if (earlier !== undefined) return replay(write, JSON.parse(earlier) as Receipt);
     const { reply, receipt } = await act(write);
-    const keep = db.updateTable('idempotencyKeys').set({ receipt: JSON.stringify(receipt) });
-    await keep.where('userId', '=', userId).where('key', '=', key).execute();
+    await keepReceipt(db, userId, key, JSON.stringify(receipt));
     return reply;
   });
 }
