@@ -1,6 +1,7 @@
 import { listRoutes } from '../records/lists';
 import { getRoute } from '../records/resource';
 import type { Area } from '../records/route';
+import { scanJob } from '../records/scans';
 import { closeRoute } from './closing';
 import { completionRoutes } from './completion';
 import { auditList } from './list';
@@ -17,4 +18,5 @@ export const auditsArea: Area = {
     ...completionRoutes,
     closeRoute,
   ],
+  jobs: [scanJob],
 };

@@ -67,6 +67,7 @@ export const roundRoutes: Route[] = [
       equals('auditId', filter.auditId),
       equals('result', filter.result),
     ],
+    mayScan: (filter) => filter.auditId === undefined,
   }),
   getRoute(items),
   createRoute(items, {

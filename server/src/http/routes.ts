@@ -64,7 +64,9 @@ export function addRoutes(app: FastifyInstance, services: Services, requestsPerM
     }
     const rate = await rateOf(request);
     if (!rate.isAllowed && rate.isExceeded)
-      throw new Refusal('tooManyRequests', { params: { seconds: rate.ttlInSeconds } });
+      throw new Refusal('pastRequestLimit', {
+        params: { max: requestsPerMinute, seconds: rate.ttlInSeconds },
+      });
   }
 
   app.decorateRequest('caller', null);

@@ -10,12 +10,18 @@ export type Conditions = (Condition | undefined)[];
 export const ALWAYS: Condition = sql`1 = 1`;
 export const NEVER: Condition = sql`1 = 0`;
 
-export function allOf(conditions: Conditions): Condition {
-  const given = conditions.filter((condition) => condition !== undefined);
-  return given.length === 0 ? ALWAYS : sql`(${sql.join(given, sql` and `)})`;
+/** Leaves out what decides nothing, since SQLite uses no index for `1 = 0 or column = value`. */
+function joined(conditions: Conditions, word: Condition, neutral: Condition, decisive: Condition): Condition {
+  if (conditions.includes(decisive)) return decisive;
+  const given = conditions.filter((condition) => condition !== undefined && condition !== neutral);
+  return given.length === 0 ? neutral : sql`(${sql.join(given, word)})`;
 }
 
-export const anyOf = (...conditions: Condition[]): Condition => sql`(${sql.join(conditions, sql` or `)})`;
+const [AND, OR]: [Condition, Condition] = [sql` and `, sql` or `];
+
+export const allOf = (conditions: Conditions): Condition => joined(conditions, AND, ALWAYS, NEVER);
+
+export const anyOf = (...conditions: Condition[]): Condition => joined(conditions, OR, NEVER, ALWAYS);
 
 export function compare(
   column: string,

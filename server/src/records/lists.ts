@@ -15,6 +15,7 @@ import type { AnyObjectSchema } from 'yup';
 import { allOf, type Condition, type Conditions } from './conditions';
 import type { Reading } from './context';
 import { readRoute, type Route } from './route';
+import { rowsFor } from './scans';
 import { anyTable, decode, forReader, type Table } from './table';
 
 export interface List<T extends Stored, Filter> {
@@ -28,6 +29,8 @@ export interface List<T extends Stored, Filter> {
   where: (filter: Filter, reading: Reading) => Conditions;
   /** The folded text that `q` searches, when that is more than the record's own. */
   searchText?: RawBuilder<string>;
+  /** True for a filter that leaves a very large table to be read through. */
+  mayScan?: (filter: Filter) => boolean;
   /** Adds what a page of records is served with. */
   expand?: (reading: Reading, records: T[]) => Promise<T[]>;
 }
@@ -77,14 +80,14 @@ export async function pageOf<T extends Stored, Filter>(
   const { limit = LIMITS.pageDefault, cursor } = filter;
   const order = list.listing.order(filter);
   const direction = order.descending ? 'desc' : 'asc';
-  const rows = await anyTable(reading.db)
+  const query = anyTable(reading.db)
     .selectFrom(list.table.name)
     .selectAll()
     .where(allOf([whereOf(reading, list, filter), cursor ? after(cursor, order) : undefined]))
     .orderBy(order.field, direction)
     .orderBy('id', direction)
-    .limit(limit + 1)
-    .execute();
+    .limit(limit + 1);
+  const rows = await rowsFor(reading, query.compile(), list.mayScan?.(filter));
   const records = rows.slice(0, limit).map((row) => decode(list.table, row));
   const last = rows.length > limit ? records.at(-1) : undefined;
   return {
@@ -100,12 +103,12 @@ export async function countOf<T extends Stored, Filter>(
   filter: Filter & Paging,
 ): Promise<number> {
   if (list.allowed && !list.allowed(reading.actor)) return 0;
-  const { count } = await anyTable(reading.db)
+  const query = anyTable(reading.db)
     .selectFrom(list.table.name)
     .select(sql<number>`count(*)`.as('count'))
-    .where(whereOf(reading, list, filter))
-    .executeTakeFirstOrThrow();
-  return count;
+    .where(whereOf(reading, list, filter));
+  const [row] = await rowsFor(reading, query.compile(), list.mayScan?.(filter));
+  return row?.count ?? 0;
 }
 
 /** `GET /things` and `GET /things/count`. */
