@@ -15,6 +15,10 @@ const names = new Map<string, string>();
 /** The name under which PostgreSQL keeps this statement's plan, if it should. */
 export const nameOfStatement = (sql: string): string | undefined => names.get(sql);
 
+export function keepPlan(sql: string): void {
+  if (names.size < MOST_NAMES && !names.has(sql)) names.set(sql, `s${names.size}`);
+}
+
 /** No real value can be taken for one, since text with NUL is never stored. */
 const standIns = (count: number): string[] => Array.from({ length: count }, (_, index) => `\0${index}`);
 
@@ -34,8 +38,7 @@ export function prepared<Values extends unknown[], Row>(
       const marks: unknown[] = standIns(values.length);
       const query = build(db, ...(marks as Values)).compile();
       byEngine.set(postgres, (known = { query, places: query.parameters.map((one) => marks.indexOf(one)) }));
-      if (postgres && names.size < MOST_NAMES && !names.has(query.sql))
-        names.set(query.sql, `s${names.size}`);
+      keepPlan(query.sql);
     }
     const { query, places } = known;
     const parameters = places.map((place, index) => (place < 0 ? query.parameters[index] : values[place]));

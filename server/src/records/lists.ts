@@ -12,6 +12,7 @@ import {
 import { field } from '@hqms/domain/validation';
 import { sql, type RawBuilder } from 'kysely';
 import type { AnyObjectSchema } from 'yup';
+import { keepPlan } from '../db/prepared';
 import { allOf, type Condition, type Conditions } from './conditions';
 import type { Reading } from './context';
 import { readRoute, type Route } from './route';
@@ -86,8 +87,12 @@ export async function pageOf<T extends Stored, Filter>(
     .where(allOf([whereOf(reading, list, filter), cursor ? after(cursor, order) : undefined]))
     .orderBy(order.field, direction)
     .orderBy('id', direction)
-    .limit(limit + 1);
-  const rows = await rowsFor(reading, query.compile(), list.mayScan?.(filter));
+    // SQLite plans a query afresh each time that its limit is a bound value.
+    .limit(sql.lit(limit + 1))
+    .compile();
+  // With no values there is only one plan. With any, a kept plan could be a poor one for the next.
+  if (query.parameters.length === 0 && limit === LIMITS.pageDefault) keepPlan(query.sql);
+  const rows = await rowsFor(reading, query, list.mayScan?.(filter));
   const records = rows.slice(0, limit).map((row) => decode(list.table, row));
   const last = rows.length > limit ? records.at(-1) : undefined;
   return {

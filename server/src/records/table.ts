@@ -38,30 +38,17 @@ const STORED_COLUMNS: Record<keyof Stored, ColumnKind> = {
   changedById: 'plain',
 };
 
-interface Layout {
-  columns: [string, ColumnKind][];
-  /** Copying an object that has every field is much quicker than adding them one by one. */
-  blank: AnyRow;
-}
+const columnLists = new WeakMap<object, [string, ColumnKind][]>();
 
-const layouts = new WeakMap<object, Layout>();
-
-function layoutOf<T extends Stored>(table: Table<T>): Layout {
-  let layout = layouts.get(table);
-  if (!layout) {
-    const columns = Object.entries<ColumnKind>({ ...STORED_COLUMNS, ...table.columns });
-    layouts.set(
-      table,
-      (layout = { columns, blank: Object.fromEntries(columns.map(([name]) => [name, null])) }),
-    );
-  }
-  return layout;
+function columnsOf<T extends Stored>(table: Table<T>): [string, ColumnKind][] {
+  let columns = columnLists.get(table);
+  if (!columns) columnLists.set(table, (columns = Object.entries({ ...STORED_COLUMNS, ...table.columns })));
+  return columns;
 }
 
 export function decode<T extends Stored>(table: Table<T>, row: object): T {
-  const { columns, blank } = layoutOf(table);
-  const record: AnyRow = { ...blank };
-  for (const [name, kind] of columns) {
+  const record: AnyRow = {};
+  for (const [name, kind] of columnsOf(table)) {
     const value = (row as AnyRow)[name];
     if (kind === 'plain' || value === null) record[name] = value;
     else record[name] = kind === 'flag' ? value === 1 : JSON.parse(value as string);
@@ -72,14 +59,14 @@ export function decode<T extends Stored>(table: Table<T>, row: object): T {
 /** Those of `values` that the table stores. */
 export function storedValues<T extends Stored>(table: Table<T>, values: Partial<T>): AnyRow {
   const kept: AnyRow = {};
-  for (const [name] of layoutOf(table).columns) if (name in values) kept[name] = (values as AnyRow)[name];
+  for (const [name] of columnsOf(table)) if (name in values) kept[name] = (values as AnyRow)[name];
   return kept;
 }
 
 /** The columns for `values`, which are some or all of the fields of `record`. */
 export function encode<T extends Stored>(table: Table<T>, values: Partial<T>, record: T): AnyRow {
   const row: AnyRow = { search: searchText(table.searchable?.(record) ?? []), ...table.derived?.(record) };
-  for (const [name, kind] of layoutOf(table).columns) {
+  for (const [name, kind] of columnsOf(table)) {
     const value = (values as AnyRow)[name];
     if (value === undefined) continue;
     if (kind === 'plain' || value === null) row[name] = value;
