@@ -6,7 +6,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     projects: [
       { extends: true, test: { name: 'domain', include: ['domain/src/**/*.test.ts'] } },
-      { extends: true, test: { name: 'app', include: ['app/src/**/*.test.ts'] } },
+      { extends: true, test: { name: 'app', include: ['app/{src,plugins}/**/*.test.ts'] } },
       {
         extends: true,
         test: {

@@ -11,7 +11,7 @@ function filesUnder(path) {
   if (!existsSync(path)) return [];
   if (!statSync(path).isDirectory()) return [path];
   return readdirSync(path)
-    .filter((name) => !/^(node_modules|dist|test|\..*)$|\.test\.|\.tsbuildinfo$/.test(name))
+    .filter((name) => !/^(node_modules|dist|test|android|ios|\..*)$|\.test\.|\.tsbuildinfo$/.test(name))
     .sort()
     .flatMap((name) => filesUnder(join(path, name)));
 }
