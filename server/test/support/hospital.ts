@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { Client } from './client';
-import { startEmptyServer, type TestOptions } from './server';
+import { startEmptyServer, type TestOptions, type TestServer } from './server';
 
 export const PASSWORD = 'correct horse battery staple';
 
@@ -22,7 +22,12 @@ export async function startHospital({
   timeZone = 'UTC',
   ...options
 }: TestOptions & { timeZone?: string } = {}) {
-  const server = await startEmptyServer(options);
+  return setUpHospital(await startEmptyServer(options), timeZone);
+}
+
+type EmptyServer = Pick<TestServer, 'url' | 'setupCode' | 'clock' | 'stop'>;
+
+export async function setUpHospital<Server extends EmptyServer>(server: Server, timeZone = 'UTC') {
   const clientFor = (key: string) =>
     Object.assign(new Client(server, (client) => signIn(client)), { identity: `${key}@example.org` });
 
