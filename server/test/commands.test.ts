@@ -93,6 +93,11 @@ describe('one plain line explains', () => {
     expect(await failureOf({ ...server.storage, databaseUrl })).toContain('"hqms_mistyped" does not exist');
   });
 
+  test.runIf(process.env.TEST_DATABASE_URL)('a database that cannot hold every alphabet', async () => {
+    const storage = await storageForTest(undefined, `encoding 'LATIN1' locale 'C' template template0`);
+    expect(await failureOf(storage)).toContain('--encoding UTF8');
+  });
+
   test('data from a newer release', async () => {
     const storage = await storageForTest();
     const db = await databaseForTest(storage);

@@ -113,6 +113,9 @@ test('the log names a fault, and holds no token, password or patient’s words',
     db,
   );
   expect((await officer.send('POST', '/complaints', complaint)).status).toBe(500);
+  // A fault in reading a stored value, which the parser's message quotes.
+  await db.updateTable('standards').set({ clauses: 'Quillfeather' }).execute();
+  expect((await officer.send('GET', `/standards/${hospital.standard.id}`)).status).toBe(500);
 
   const { stdout, stderr } = await server.stop();
   expect(stdout).toContain('"route":"/complaints"');

@@ -30,6 +30,8 @@ export function explain(error: unknown): string {
   const { code = '', message, syscall, port } = failure;
   if (code === 'EADDRINUSE') return `Port ${port} is taken. Choose another with --port.`;
   if (syscall === 'listen') return `This machine will not listen there (${code}). Check --host and --port.`;
+  if (message.startsWith('Could not locate the bindings file'))
+    return 'SQLite was not built. Install again, allowing the install script of better-sqlite3.';
   // These come from pg, with no code.
   if (/^Connection terminated|^timeout exceeded when trying to connect/.test(message))
     return unreachable(failure);

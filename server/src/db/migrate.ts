@@ -44,6 +44,13 @@ export async function stepsTaken(db: Db): Promise<string[]> {
   return STEP_NAMES.filter((step) => rows.some(({ name }) => name === step));
 }
 
+/** Any other encoding would refuse some names and notes, long after the installation. */
+async function requireUnicode(db: Db): Promise<void> {
+  if (!isPostgres(db)) return;
+  const { rows } = await sql`select 1 where current_setting('server_encoding') = 'UTF8'`.execute(db);
+  if (rows.length === 0) throw new Error('The PostgreSQL database must be created with --encoding UTF8.');
+}
+
 /** Servers that start at once, and a restore, take turns at changing the tables. */
 export const lockTables = (transaction: Db): Promise<void> => lockName(transaction, STEPS_TABLE);
 
@@ -55,8 +62,10 @@ export async function takeSteps(transaction: Db, wanted = STEP_NAMES): Promise<v
   await lockTables(transaction);
   const builder = builderFor(transaction as unknown as Kysely<unknown>);
   const taken = await stepsTaken(transaction);
-  if (!(await hasTable(transaction, STEPS_TABLE)))
+  if (!(await hasTable(transaction, STEPS_TABLE))) {
+    await requireUnicode(transaction);
     await builder.table(STEPS_TABLE, { name: KEY, timestamp: TEXT });
+  }
   for (const [name, step] of Object.entries(STEPS)) {
     if (taken.includes(name) || !wanted.includes(name)) continue;
     await step(builder);

@@ -6,8 +6,8 @@ import { emptyStorage } from './server';
 
 // Each of these is cleared away when the test that asked for it ends.
 
-export async function storageForTest(postgres?: string) {
-  const storage = await emptyStorage(postgres);
+export async function storageForTest(postgres?: string, settings?: string) {
+  const storage = await emptyStorage(postgres, settings);
   onTestFinished(() => storage.discard());
   return storage;
 }

@@ -15,10 +15,10 @@ async function onPostgres(statement: string) {
 }
 
 /** An empty folder and, when `TEST_DATABASE_URL` names a PostgreSQL server, an empty database on it. */
-export async function emptyStorage(postgres = process.env.TEST_DATABASE_URL) {
+export async function emptyStorage(postgres = process.env.TEST_DATABASE_URL, settings = '') {
   const dataFolder = await mkdtemp(join(tmpdir(), 'hqms-test-'));
   const name = `hqms_${randomUUID().replaceAll('-', '')}`;
-  if (postgres) await onPostgres(`create database ${name}`);
+  if (postgres) await onPostgres(`create database ${name} ${settings}`);
   return {
     dataFolder,
     databaseUrl: postgres && Object.assign(new URL(postgres), { pathname: name }).href,
