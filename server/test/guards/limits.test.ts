@@ -2,6 +2,7 @@ import JSZip from 'jszip';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { form, photo, startHospital, type Client, type Hospital } from '../support';
 import { serveProcess, type ServerProcess } from '../support/command';
+import { hospitalForTest } from '../support/scoped';
 import { checklistWorkbook } from '../support/workbook';
 import { SMALL_PHOTO, unique } from './case';
 
@@ -57,11 +58,11 @@ async function plan(audits, questionCount) {
 }
 
 /** A workbook whose parts unpack to this size, most of it text that no cell uses. */
-async function workbookUnpackingTo(size) {
+async function workbookUnpackingTo(size, words = 'Unused. '.repeat(100)) {
   const archive = await JSZip.loadAsync(await checklistWorkbook(3));
   const parts = await Promise.all(archive.file(/./).map((part) => part.async('nodebuffer')));
   const spare = size - parts.reduce((sum, part) => sum + part.length, 0);
-  const text = `<si><t>${'Unused. '.repeat(100)}</t></si>`;
+  const text = `<si><t>${words}</t></si>`;
   const filler = text.repeat(spare / text.length).padEnd(spare);
   const strings = await archive.file('xl/sharedStrings.xml').async('string');
   archive.file('xl/sharedStrings.xml', Buffer.from(strings.replace('</sst>', `${filler}</sst>`)));
@@ -171,8 +172,22 @@ test('a sign-in’s body has a smaller limit, which is named', async () => {
 test.each([
   ['millions of empty questions', () => `{"questions":[${'{},'.repeat(2_700_000)}{}]}`],
   ['700,000 unknown fields', () => `{${times(700_000, (index) => `"${index.toString(36)}_":0`)}}`],
-])('a body within the limit that holds %s is refused', async (_, text) => {
-  expect((await sendText('/checklists', text())).status).toBe(422);
+])('a body under 8 MB that holds %s is refused by name', async (_, text) => {
+  const { status, body } = await sendText('/checklists', text());
+  expect([status, body.message]).toEqual([413, expect.stringContaining('100000 values')]);
+});
+
+test('a small workbook of a million tiny texts is refused by name', async () => {
+  const { status, body } = await preview(await workbookUnpackingTo(18 * MB, 'a'));
+  expect([status, body.message]).toEqual([422, expect.stringContaining('1000000')]);
+});
+
+test('a request past a user’s limit is refused by name, and says when to come back', async () => {
+  const { staff } = await hospitalForTest({ requestsPerMinute: 20 });
+  await Promise.all(times(20, () => staff.get('/me')));
+  const { status, body, headers } = await staff.send('GET', '/me');
+  expect([status, body.message]).toEqual([429, expect.stringContaining('20 requests a minute')]);
+  expect(headers.get('retry-after')).toMatch(/^\d+$/);
 });
 
 test('an audit of the largest checklist is started and read', async () => {
