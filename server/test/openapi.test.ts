@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { ROUTES } from '../../src/http/routes';
-import { Client, startEmptyServer, type TestServer } from '../support';
+import { ROUTES } from '../src/http/routes';
+import { Client, startEmptyServer, type TestServer } from './support';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startEmptyServer()));
