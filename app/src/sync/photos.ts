@@ -46,7 +46,7 @@ export class Photos {
   }
 
   /** A local address for the photo, which is fetched first if the device lacks it. */
-  async uri(id: Id, size: PhotoSize): Promise<string> {
+  async uri(id: Id, size: PhotoSize, { background = false } = {}): Promise<string> {
     const name = nameOf(id, size);
     const held =
       (await this.store.uri(this.queued, id)) ??
@@ -59,6 +59,7 @@ export class Photos {
       path: `/attachments/${id}/content`,
       query: size === 'thumb' ? { size } : undefined,
       binary: true,
+      headers: background ? { Background: 'true' } : undefined,
     });
     await this.store.save(CACHE, name, bytes).catch(() => undefined);
     const saved = await this.store.uri(CACHE, name);

@@ -4,15 +4,20 @@ import type { Resource } from './resource';
 
 export function matcherOf<T extends Stored, F>(
   workspace: Workspace,
-  { listing }: Resource<T, F>,
+  resource: Resource<T, F>,
   filter: F,
   q?: string,
 ): (record: T | undefined) => boolean {
+  const { listing } = resource;
   const viewpoint = workspace.viewpoint();
   return (record) =>
     record !== undefined &&
     listing.matches(record, filter, viewpoint) &&
-    (!q || matchesSearch(listing.searchable(record), q));
+    (!q ||
+      matchesSearch(
+        [...listing.searchable(record), ...(resource.alsoSearchable?.(record, workspace) ?? [])],
+        q,
+      ));
 }
 
 /**

@@ -2,6 +2,7 @@ import { ENTITY_PATHS, type Entity } from '@hqms/domain/entities';
 import { departmentListing, peopleListing } from '@hqms/domain/people';
 import type { Department, DepartmentFilter, Organisation, PeopleFilter, Person } from '@hqms/domain/people';
 import type { Listing, Stored } from '@hqms/domain/records';
+import type { Workspace } from '../../sync';
 
 /** A kind of record, as the server gives it. `listing` is needed only to list it. */
 export interface Kind<T extends Stored> {
@@ -13,6 +14,8 @@ export interface Kind<T extends Stored> {
 export interface Resource<T extends Stored, Filter> extends Kind<T> {
   listing: Listing<T, Filter>;
   path: string;
+  /** Texts of other records that `q` also searches, as it does on the server. */
+  alsoSearchable?(record: T, workspace: Workspace): string[];
 }
 
 export const defineKind = <T extends Stored>(entity: Entity): Kind<T> => ({ entity });

@@ -6,7 +6,7 @@ import type { QueueEntry, Workspace } from '../../../services/core';
 export interface FieldWording {
   label: ParseKeys;
   /** Needed for an enum. Text, numbers, flags, dates, the ids of named records and lists word themselves. */
-  value?: (value: string, t: TFunction) => string;
+  value?: (value: string, t: TFunction, workspace: Workspace) => string;
 }
 
 export interface EntitySync {
