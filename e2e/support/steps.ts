@@ -4,7 +4,6 @@ import { PASSWORD } from '../../server/test/support';
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
-export const TABLET_UPRIGHT = { width: 820, height: 1180 };
 
 type Who = 'admin' | 'officer' | 'manager' | 'staff' | 'engineer' | (string & {});
 
@@ -67,11 +66,15 @@ export async function addPhotos(page: Page, within: Page | Locator, ...jpegs: Bu
   ).setFiles(jpegs.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })));
 }
 
-export async function expectAccessible(page: Page) {
+/** What axe finds against WCAG 2.1 AA, whatever its impact. */
+export async function accessFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    // The app has no frames, so axe needs no second page to join their results.
+    .setLegacyMode()
     .analyze();
-  expect(
-    violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 240)}`)),
-  ).toEqual([]);
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 240)}`));
 }
+
+export const expectAccessible = async (page: Page) => expect(await accessFaults(page)).toEqual([]);
