@@ -143,6 +143,25 @@ test('the overdue count opens exactly those actions, which export and filter', a
   ]);
 });
 
+test('the register filters by an audit whose actions are not on the device', async ({ page, hospital }) => {
+  await hospital.answeredAudit(['nonCompliant']);
+  const old = await hospital.answeredAudit(['nonCompliant'], 1, { title: 'Fire doors' });
+  const path = `/corrective-actions/${old.actions[0].id}`;
+  await hospital.staff.verb(path, 'submit', { evidenceNote: 'Done' });
+  await hospital.officer.verb(path, 'verify');
+  for (const verb of ['complete', 'close']) await hospital.officer.verb(`/audits/${old.id}`, verb);
+
+  await signIn(page, 'officer', 'audits?view=actions');
+  await button(page, 'Audit: All audits').click();
+  await dialog(page).getByRole('searchbox').fill('fire');
+  await button(dialog(page), /^Fire doors/).click();
+  await expect(page.getByRole('tab', { name: /^Verified/ })).toHaveText('Verified1');
+  await expect(page.getByRole('tab', { name: /^Outstanding/ })).toHaveText('Outstanding0');
+  await button(page, 'Audit: Fire doors · Ward 4').click();
+  await button(dialog(page), 'All audits').click();
+  await expect(page.getByRole('tab', { name: /^All/ })).toHaveText('All2');
+});
+
 test('the open audits count opens exactly those audits', async ({ page, hospital }) => {
   await hospital.planAudit();
   await hospital.startAudit();

@@ -57,6 +57,33 @@ test('check 8: completing a 30-day preventive order on 10 March moves the schedu
     .toMatchObject([{ nextDue: '2025-04-09' }]);
 });
 
+test('a refused repair request is corrected and sent again', async ({ page, context, hospital }) => {
+  const pump = await addPump(hospital);
+  const spare = await hospital.engineer.post('/equipment', {
+    assetTag: 'EQ-2',
+    name: 'Spare pump',
+    location: 'Store',
+    criticality: 'low',
+    commissionedAt: '2024-01-01',
+  });
+  await signIn(page, 'staff', 'work-orders/form');
+  await choose(page, 'Equipment', /Infusion pump/);
+  await context.setOffline(true);
+  await textbox(page, 'What is wrong').fill('The alarm sounds.');
+  await button(page, 'Send request').click();
+  await hospital.engineer.verb(`/equipment/${pump.id}`, 'retire');
+  await context.setOffline(false);
+
+  await button(page, /^Edit:/).click();
+  await expect(textbox(page, 'What is wrong')).toHaveValue('The alarm sounds.');
+  await choose(page, 'Equipment', /Spare pump/);
+  await button(page, 'Send request').click();
+  await expect
+    .poll(async () => (await hospital.engineer.get('/work-orders')).items)
+    .toMatchObject([{ equipmentId: spare.id, description: 'The alarm sounds.' }]);
+  await expect(page.getByRole('heading', { name: /Spare pump/ })).toBeVisible();
+});
+
 test('a staff member requests a repair with a photo while offline', async ({ page, context, hospital }) => {
   await addPump(hospital);
   await page.setViewportSize(PHONE);

@@ -97,6 +97,9 @@ test('deactivating the owner of two open actions says so, and hands them on', as
   await signIn(page, 'admin', `users/${hospital.staff.id}`);
   await button(page, 'Deactivate').click();
   await expect(dialog(page)).toContainText('2 open actions');
+  await button(dialog(page), 'Hand over and deactivate').click();
+  await expect(dialog(page).getByRole('alert').first()).toBeVisible();
+  await dialog(page).getByRole('checkbox', { name: 'Hand over their work later' }).click();
   await button(dialog(page), 'Deactivate').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
@@ -132,6 +135,36 @@ test('a change of role keeps a colleague’s change of name', async ({ page, hos
   await button(page, 'Save').click();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   expect(await hospital.admin.get(path)).toMatchObject({ displayName: 'Sam Stone', role: 'engineer' });
+});
+
+test('a clash on a user shows both values, and taking theirs keeps my other change', async ({
+  page,
+  hospital,
+}) => {
+  const path = `/users/${hospital.staff.id}`;
+  await signIn(page, 'admin', path.slice(1));
+  await textbox(page, 'Full name').fill('Sam Stone');
+  await page.getByRole('radio', { name: /Engineer/ }).click();
+  await hospital.admin.patch(path, { version: 1, role: 'qualityOfficer' });
+  await button(page, 'Save').click();
+  await expect(dialog(page).getByRole('group')).toHaveText([/Engineer/, /Quality officer/]);
+  await button(dialog(page), 'Take theirs').click();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  expect(await hospital.admin.get(path)).toMatchObject({ displayName: 'Sam Stone', role: 'qualityOfficer' });
+});
+
+test('a clash on the organisation can be put off, and then decided', async ({ page, hospital }) => {
+  await signIn(page, 'admin', 'organisation');
+  await textbox(page, 'Organisation name').fill('North Hospital');
+  await hospital.admin.patch('/organisation', { version: 1, name: 'South Hospital' });
+  await button(page, 'Save').click();
+  await expect(dialog(page).getByRole('group')).toHaveText([/North Hospital/, /South Hospital/]);
+  await page.keyboard.press('Escape');
+  await expect(textbox(page, 'Organisation name')).toHaveValue('North Hospital');
+  await button(page, 'Save').click();
+  await button(dialog(page), 'Keep mine').click();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  expect((await hospital.admin.get('/organisation')).name).toBe('North Hospital');
 });
 
 test('the last administrator cannot step down, and leaving the form asks first', async ({

@@ -131,7 +131,8 @@ test('a leaver’s audits and actions are handed on in one step', async ({ page,
   await expect(dialog(page)).toContainText('7 unfinished audits');
   await choose(page, 'New lead auditor', /Ada Admin/);
   await choose(page, 'New owner', /Max Manager/);
-  await button(dialog(page), 'Hand over').click();
+  await button(dialog(page), 'Hand over and deactivate').click();
+  await expect(button(page, 'Reactivate')).toBeVisible();
   await counted(hospital, `leadAuditorId=${admin.id}`).toBe(7);
   expect((await admin.get(`/corrective-actions/${action.id}`)).ownerId).toBe(manager.id);
 });

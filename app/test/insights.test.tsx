@@ -11,7 +11,7 @@ test('a failed question leads from Insights to its audit and its history', async
 
   await press(/Failed 1 of 1/);
   expect(await screen.findByText('Fit a lock')).toBeOnTheScreen();
-  await press(/Ward 4 · Medicines storage/);
+  await press(/^Ward 4 · /);
   await press('History');
   expect(await screen.findByText('Olga Officer completed the audit')).toBeOnTheScreen();
 });

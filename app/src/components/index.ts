@@ -16,6 +16,7 @@ export * from './charts/Ring';
 export { Button, type ButtonProps, type ButtonVariant } from './controls/Button';
 export * from './controls/CheckMark';
 export * from './controls/Chip';
+export * from './controls/HistoryButton';
 export * from './controls/IconButton';
 export type * from './controls/option';
 export * from './controls/PickerChip';

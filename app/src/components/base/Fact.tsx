@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, type Tone } from '../../theme';
+import { space, useLayout, type Tone } from '../../theme';
 import { Text } from './Text';
 
 interface FactProps {
@@ -11,8 +11,9 @@ interface FactProps {
 
 /** One labelled value of a record. */
 export function Fact({ label, value, tone }: FactProps): ReactElement {
+  const { isPhone } = useLayout();
   return (
-    <View style={styles.fact}>
+    <View style={[styles.fact, isPhone && styles.half]}>
       <Text variant="caption">{label}</Text>
       <Text variant="strong" tone={tone} selectable>
         {value}
@@ -21,12 +22,13 @@ export function Fact({ label, value, tone }: FactProps): ReactElement {
   );
 }
 
-/** Lays facts out in as many columns as fit. */
+/** Lays facts out in three columns, or two on a phone. */
 export function Facts({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.facts}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
-  fact: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', width: 150, gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.gap, marginRight: -space.gap },
+  fact: { width: '33.3%', gap: 2, paddingRight: space.gap },
+  half: { width: '50%' },
 });

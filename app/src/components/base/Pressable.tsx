@@ -38,19 +38,32 @@ const pressedBySpace = (onPress?: () => void): object => ({
 /** As on a device, a press shows at once and stays for a moment. Its result then needs no frame before its own. */
 const LINGERING: object = { delayPressIn: 0, delayPressOut: 100 };
 
-/** Whatever can be tapped: it shrinks slightly under the finger and gives a light tick. */
-export function Pressable({ onPress, style, role = 'button', ...props }: PressableProps): ReactElement {
+/** What all controls share: a role, the keyboard, and a light tick. */
+export function pressBehaviour({
+  onPress,
+  role = 'button',
+  disabled,
+}: PressableProps): Pick<PressableProps, 'role' | 'onPress'> {
+  return {
+    ...(Platform.OS === 'web' && role !== 'button' && !disabled && pressedBySpace(onPress)),
+    ...(Platform.OS === 'web' && LINGERING),
+    role,
+    onPress() {
+      tick();
+      onPress?.();
+    },
+  };
+}
+
+export const pressedStyle = (): ViewStyle => (isMotionReduced ? styles.dimmed : styles.shrunk);
+
+/** A card, row or checklist answer that can be tapped. It shrinks slightly under the finger. */
+export function Pressable({ style, ...props }: PressableProps): ReactElement {
   return (
     <NativePressable
       {...props}
-      {...(Platform.OS === 'web' && role !== 'button' && !props.disabled && pressedBySpace(onPress))}
-      {...(Platform.OS === 'web' && LINGERING)}
-      role={role}
-      onPress={() => {
-        tick();
-        onPress?.();
-      }}
-      style={({ pressed }) => [style, pressed && (isMotionReduced ? styles.dimmed : styles.shrunk)]}
+      {...pressBehaviour(props)}
+      style={({ pressed }) => [style, pressed && pressedStyle()]}
     />
   );
 }

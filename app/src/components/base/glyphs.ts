@@ -45,6 +45,8 @@ import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
 import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
 import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
+import SearchZoomIn1 from 'iconsax-react-nativejs/dist/esm/SearchZoomIn1';
+import SearchZoomOut1 from 'iconsax-react-nativejs/dist/esm/SearchZoomOut1';
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import Setting4 from 'iconsax-react-nativejs/dist/esm/Setting4';
@@ -54,8 +56,6 @@ import Teacher from 'iconsax-react-nativejs/dist/esm/Teacher';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import TickSquare from 'iconsax-react-nativejs/dist/esm/TickSquare';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
-import TrendDown from 'iconsax-react-nativejs/dist/esm/TrendDown';
-import TrendUp from 'iconsax-react-nativejs/dist/esm/TrendUp';
 import User from 'iconsax-react-nativejs/dist/esm/User';
 
 export const GLYPHS = {
@@ -100,6 +100,8 @@ export const GLYPHS = {
   refresh: Refresh2,
   repeat: Repeat,
   search: SearchNormal1,
+  zoomIn: SearchZoomIn1,
+  zoomOut: SearchZoomOut1,
   send: Send2,
   settings: Setting4,
   share: Export,
@@ -111,8 +113,6 @@ export const GLYPHS = {
   tickBox: TickSquare,
   training: Teacher,
   trash: Trash,
-  trendDown: TrendDown,
-  trendUp: TrendUp,
   undo: ArrowRotateLeft,
   up: ArrowUp2,
   upload: DocumentUpload,

@@ -12,6 +12,7 @@ interface ProgressBarProps {
 
 export const clampShare = (value: number): number => Math.min(1, Math.max(0, value || 0));
 
+/** Not Paper's, which measures and animates itself in every row that a list reuses. */
 export function ProgressBar({ value, tone = 'accent', label }: ProgressBarProps): ReactElement {
   const percent = clampShare(value) * 100;
   return (

@@ -4,9 +4,9 @@ import { ActivityIndicator } from 'react-native-paper';
 import { colors, radius, size, space, tones } from '../../theme';
 import { OnCardContext } from '../base/Card';
 import { Icon, type IconName } from '../base/Icon';
-import { Pressable } from '../base/Pressable';
 import { Text } from '../base/Text';
-import { InDockContext } from '../layout/dockContext';
+import { Touchable } from '../base/Touchable';
+import { InDockContext, StretchContext } from '../layout/buttonContexts';
 
 const BUTTON_LOOKS = {
   primary: { fill: colors.primary, ink: colors.onPrimary },
@@ -38,6 +38,7 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Built from Paper's parts. Its own Button cuts a label off at one line, which large text and Spanish overrun. */
 export function Button(props: ButtonProps): ReactElement {
   const {
     label,
@@ -53,10 +54,11 @@ export function Button(props: ButtonProps): ReactElement {
   const { fill, ink } = useButtonLook(variant);
   const dock = useContext(InDockContext);
   const showsReason = Boolean(disabledReason) && !hideReason;
-  const placing = [dock === 'stretched' && styles.stretched, style];
+  const isStretched = useContext(StretchContext);
+  const placing = [isStretched && styles.stretched, style];
 
   const button = (
-    <Pressable
+    <Touchable
       aria-label={props['aria-label'] ?? label}
       aria-busy={busy}
       accessibilityHint={disabledReason ?? undefined}
@@ -65,6 +67,7 @@ export function Button(props: ButtonProps): ReactElement {
       style={[
         styles.button,
         { backgroundColor: fill },
+        isStretched && styles.tight,
         compact && styles.compact,
         dock && styles.docked,
         Boolean(disabledReason) && styles.disabled,
@@ -79,7 +82,7 @@ export function Button(props: ButtonProps): ReactElement {
       <Text variant={compact ? 'label' : 'strong'} color={ink} centred style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
   if (!showsReason) return button;
   return (
@@ -106,6 +109,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: size.touch, paddingHorizontal: space.gap, borderRadius: radius.field },
   docked: { minWidth: 112, borderRadius: radius.round },
+  tight: { paddingHorizontal: space.gap },
   stretched: { flexGrow: 1 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },

@@ -3,8 +3,8 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, size, space } from '../../theme';
 import { OnCardContext } from '../base/Card';
 import { Icon, type IconName } from '../base/Icon';
-import { Pressable } from '../base/Pressable';
 import { Text } from '../base/Text';
+import { Touchable } from '../base/Touchable';
 
 interface ChipProps {
   label: string;
@@ -20,13 +20,14 @@ interface ChipProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Built from Paper's parts. Its own Chip cannot tell a browser that it is checked. */
 export function Chip(props: ChipProps): ReactElement {
   const { label, onPress, selected, icon, disabled, children, style } = props;
   const role = props.role ?? (selected === undefined ? 'button' : 'checkbox');
   const onCard = useContext(OnCardContext);
   const tone = selected ? 'accent' : 'neutral';
   return (
-    <Pressable
+    <Touchable
       role={role}
       aria-label={props['aria-label']}
       aria-checked={role === 'checkbox' || role === 'radio' ? selected : undefined}
@@ -46,7 +47,7 @@ export function Chip(props: ChipProps): ReactElement {
         {label}
       </Text>
       {children}
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import { colors, radius, size } from '../../theme';
 import { Icon, type IconName } from '../base/Icon';
-import { Pressable } from '../base/Pressable';
+import { pressBehaviour } from '../base/Pressable';
 import { useButtonLook, type ButtonVariant } from './Button';
 
 interface IconButtonProps {
@@ -21,25 +22,29 @@ export function IconButton(props: IconButtonProps): ReactElement {
   const { icon, label, onPress, variant = 'secondary', disabled, expanded, style } = props;
   const { fill, ink } = useButtonLook(variant);
   return (
-    <Pressable
+    <PaperIconButton
+      {...pressBehaviour({ onPress })}
+      icon={() => <Icon name={icon} color={variant === 'quiet' ? colors.muted : ink} />}
+      iconColor={ink}
       aria-label={label}
       aria-expanded={expanded}
       disabled={disabled}
-      onPress={onPress}
+      hitSlop={0}
       style={[styles.button, { backgroundColor: fill }, disabled && styles.disabled, style]}
-    >
-      <Icon name={icon} color={variant === 'quiet' ? colors.muted : ink} />
-    </Pressable>
+      contentStyle={styles.round}
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  // Unclipped, so that the keyboard's focus ring shows.
   button: {
     width: size.touch,
     height: size.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
+    margin: 0,
+    overflow: 'visible',
     borderRadius: radius.round,
   },
+  round: { borderRadius: radius.round },
   disabled: { opacity: 0.4 },
 });

@@ -2,8 +2,8 @@ import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space, useLayout } from '../../theme';
 import { OnCardContext } from '../base/Card';
-import { Pressable } from '../base/Pressable';
 import { Text } from '../base/Text';
+import { Touchable } from '../base/Touchable';
 import type { Option } from './option';
 
 interface SegmentedProps<Value> {
@@ -27,7 +27,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
       {options.map((option) => {
         const selected = option.value === value;
         return (
-          <Pressable
+          <Touchable
             key={String(option.value)}
             role="tab"
             aria-selected={selected}
@@ -37,7 +37,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             <Text variant="label" color={selected ? colors.onPrimary : undefined} centred>
               {option.label}
             </Text>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View, type ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../../device/keyboard';
-import { colors, radius, shadows, size, space } from '../../theme';
+import { colors, radius, shadows, size, space, useLayout } from '../../theme';
 import { OnCardContext } from '../base/Card';
 import { Inline } from '../base/Stack';
 import { Text } from '../base/Text';
 import { IconButton } from '../controls/IconButton';
-import { InDockContext } from '../layout/dockContext';
+import { InDockContext, StretchContext } from '../layout/buttonContexts';
 
 export interface SheetProps {
   title: string;
@@ -36,6 +36,7 @@ export const FULL_WINDOW: ModalProps = {
 export function Sheet(props: SheetProps & { above?: ReactNode }): ReactElement {
   const { title, onClose, actions, scroll = true, width = size.dialog, children, above } = props;
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const insets = useSafeAreaInsets();
   return (
     <Modal {...FULL_WINDOW} aria-label={title} onRequestClose={onClose}>
@@ -43,29 +44,31 @@ export function Sheet(props: SheetProps & { above?: ReactNode }): ReactElement {
         <View style={[styles.centre, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <View style={[styles.sheet, { maxWidth: width }]}>
             <OnCardContext value>
-              <InDockContext value={null}>
-                <Inline style={styles.header}>
-                  <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
-                    {title}
-                  </Text>
-                  <IconButton icon="close" label={t('common.dismiss')} variant="quiet" onPress={onClose} />
-                </Inline>
-                {scroll ? (
-                  <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    style={styles.body}
-                    contentContainerStyle={styles.content}
-                  >
-                    {children}
-                  </ScrollView>
-                ) : (
-                  <View style={[styles.body, styles.content]}>{children}</View>
-                )}
-                {actions ? (
-                  <Inline wrap style={styles.actions}>
-                    {actions}
+              <InDockContext value={false}>
+                <StretchContext value={false}>
+                  <Inline style={styles.header}>
+                    <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+                      {title}
+                    </Text>
+                    <IconButton icon="close" label={t('common.dismiss')} variant="quiet" onPress={onClose} />
                   </Inline>
-                ) : null}
+                  {scroll ? (
+                    <ScrollView
+                      keyboardShouldPersistTaps="handled"
+                      style={styles.body}
+                      contentContainerStyle={styles.content}
+                    >
+                      {children}
+                    </ScrollView>
+                  ) : (
+                    <View style={[styles.body, styles.content]}>{children}</View>
+                  )}
+                  {actions ? (
+                    <Inline wrap style={styles.actions}>
+                      <StretchContext value={isPhone}>{actions}</StretchContext>
+                    </Inline>
+                  ) : null}
+                </StretchContext>
               </InDockContext>
             </OnCardContext>
           </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, shadows, space, useLayout } from '../../theme';
 import { OnCardContext } from '../base/Card';
 import { Text } from '../base/Text';
-import { InDockContext } from './dockContext';
+import { InDockContext, StretchContext } from './buttonContexts';
 
 interface DockProps {
   note?: ReactNode;
@@ -27,7 +27,9 @@ export function Dock({ note, children }: DockProps): ReactElement {
       ) : null}
       <View style={styles.buttons}>
         <OnCardContext value>
-          <InDockContext value={isPhone ? 'stretched' : 'natural'}>{children}</InDockContext>
+          <InDockContext value>
+            <StretchContext value={isPhone}>{children}</StretchContext>
+          </InDockContext>
         </OnCardContext>
       </View>
     </View>

@@ -9,7 +9,8 @@ import { RecordMark } from '../sync/RecordMark';
 
 interface RecordHeadingProps {
   id: Id;
-  title: string;
+  /** Left out where the screen's own title names the record. */
+  title?: string;
   caption: string;
   pills: readonly PillProps[];
 }
@@ -19,9 +20,11 @@ export function RecordHeading({ id, title, caption, pills }: RecordHeadingProps)
   return (
     <Inline wrap>
       <Stack gap={2} style={styles.words}>
-        <Text variant="heading" role="heading" aria-level={2}>
-          {title}
-        </Text>
+        {title !== undefined && (
+          <Text variant="heading" role="heading" aria-level={2} selectable>
+            {title}
+          </Text>
+        )}
         <Text variant="caption">{caption}</Text>
       </Stack>
       <Inline wrap gap={space.xs} style={styles.pills}>

@@ -55,7 +55,11 @@ export function ScreenHeader({
         <SyncMark />
         {isWide && actions}
         {mainAction &&
-          (isPhone ? <IconButton variant="primary" {...mainAction} /> : <Button {...mainAction} />)}
+          (isPhone ? (
+            <IconButton variant="primary" {...mainAction} />
+          ) : (
+            <Button {...mainAction} style={isWide && Boolean(actions) && styles.steady} />
+          ))}
       </Inline>
       {!isWide && actions ? <Inline wrap>{actions}</Inline> : null}
     </>
@@ -64,5 +68,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: 52 },
+  // The button's words change with the view, and the switch beside it should stay put.
+  steady: { minWidth: 180 },
   smaller: { fontSize: 22, lineHeight: 27 },
 });

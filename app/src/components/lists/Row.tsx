@@ -38,7 +38,7 @@ export function RowContent({
             {title}
           </RowText>
           {caption ? (
-            <RowText variant="caption" numberOfLines={3}>
+            <RowText variant="caption" numberOfLines={5}>
               {caption}
             </RowText>
           ) : null}
@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 165, minWidth: '55%' },
 });

@@ -52,13 +52,13 @@ export function PhotoViewer({
           <IconButton icon="close" label={t('common.close')} onPress={() => onShow(null)} />
           <Inline>
             <IconButton
-              icon="minus"
+              icon="zoomOut"
               label={t('common.photos.zoomOut')}
               disabled={step === 0}
               onPress={() => setStep(step - 1)}
             />
             <IconButton
-              icon="add"
+              icon="zoomIn"
               label={t('common.photos.zoomIn')}
               disabled={step === ZOOMS.length - 1}
               onPress={() => setStep(step + 1)}

@@ -62,7 +62,14 @@ export const actions = {
     withdrawn: 'Action withdrawn',
   },
   register: {
-    outstanding: 'Outstanding',
+    tabs: {
+      all: 'All',
+      outstanding: 'Outstanding',
+      open: 'Open',
+      reopened: 'Reopened',
+      submitted: 'To verify',
+      verified: 'Verified',
+    },
     dueSoon: 'Due soon',
     allOwners: 'All owners',
     allAudits: 'All audits',

@@ -14,8 +14,15 @@ export const audits = {
     actions: 'Actions',
     insights: 'Insights',
   },
-  status: {
+  tabs: {
     open: 'Open',
+    planned: 'Planned',
+    inProgress: 'In progress',
+    completed: 'Completed',
+    closed: 'Closed',
+    cancelled: 'Cancelled',
+  },
+  status: {
     planned: 'Planned',
     inProgress: 'In progress',
     completed: 'Completed',

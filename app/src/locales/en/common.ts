@@ -8,7 +8,6 @@ export const common = {
   clear: 'Clear',
   close: 'Close',
   continue: 'Continue',
-  delete: 'Delete',
   department: 'Department',
   allDepartments: 'All departments',
   discard: 'Discard',

@@ -20,7 +20,6 @@ export const maintenance = {
   overdueFigure: 'Overdue work orders',
   openCount_one: '{{count}} open',
   openCount_other: '{{count}} open',
-  allMine: 'All {{count}} work orders assigned to you',
   cancelTitle: 'Cancel this work order',
   cancelPreventive:
     'The task stays due, so its schedule will make a new order. To put it off, change the schedule’s date instead.',

@@ -81,6 +81,8 @@ export const people = {
       'Their password stops working and they are signed out everywhere. You get a new code to give them.',
     notYourself: 'Another administrator must do this for your own account.',
     deactivate: 'Deactivate',
+    handOverAndDeactivate: 'Hand over and deactivate',
+    handOverLater: 'Hand over their work later',
     deactivateTitle: 'Deactivate {{name}}?',
     deactivateMessage:
       'They lose access at once. Their name stays on their records, and you can reactivate them.',

@@ -111,6 +111,8 @@ export const standards = {
     column: 'Column {{letters}}',
     namedColumn: '{{letters}}: {{title}}',
     notUsed: 'Not used',
+    legacyEncoding:
+      'This file is not saved as Unicode, so an accent or symbol may be misread. If one looks wrong below, save the file as XLSX or CSV UTF-8.',
     noHeader: 'No header row was found. Check the columns, and untick any row that is not wanted.',
     otherSheets: 'Only the sheet “{{sheet}}” is imported. These have a table too: {{others}}.',
     newStandard: 'A new standard, from this file',

@@ -22,7 +22,6 @@ export const maintenance: typeof english = {
   overdueFigure: 'Órdenes de trabajo vencidas',
   openCount_one: '{{count}} abierta',
   openCount_other: '{{count}} abiertas',
-  allMine: 'Sus {{count}} órdenes asignadas',
   cancelTitle: 'Cancelar esta orden',
   cancelPreventive:
     'La tarea sigue pendiente, así que su plan creará otra orden. Para aplazarla, cambie la fecha del plan.',
@@ -53,9 +52,9 @@ export const maintenance: typeof english = {
     orders: 'Aún no hay órdenes',
     ordersHint: 'Si un equipo falla, avise con Solicitar reparación.',
     equipment: 'Aún no hay equipos',
-    equipmentHint: 'Cuando un ingeniero añada equipos, cualquiera podrá solicitar su reparación.',
+    equipmentHint: 'Cuando un técnico añada equipos, cualquiera podrá solicitar su reparación.',
     schedules: 'No hay planes preventivos',
-    schedulesHint: 'Un ingeniero los añade en la ficha de cada equipo.',
+    schedulesHint: 'Un técnico los añade en la ficha de cada equipo.',
   },
   types: {
     preventive: 'Preventiva',
@@ -103,13 +102,13 @@ export const maintenance: typeof english = {
   },
   form: {
     send: 'Enviar solicitud',
-    noEquipment: 'Aún no hay equipos registrados. Pida a un ingeniero que lo añada.',
+    noEquipment: 'Aún no hay equipos registrados. Pida a un técnico que lo añada.',
     photoLost: 'La solicitud se guardó, pero falta una foto. {{reason}}',
     completeTitle: 'Completar orden',
     completed: 'Orden completada',
     completedAtHint: 'Déjelo vacío si es ahora, o indíquelo si el trabajo se hizo antes.',
     downtimeEndHint: 'Si queda vacío, corre hasta completar la orden.',
-    criticalityHint: 'Una reparación vence en 7, 3 o 1 días.',
+    criticalityHint: 'Una reparación vence en 7 días (baja), 3 (media) o 1 (alta).',
     nextDueHint: 'Su orden de trabajo se crea 7 días antes.',
   },
   verbs: {

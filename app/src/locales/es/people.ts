@@ -83,6 +83,8 @@ export const people: typeof english = {
       'Su contraseña dejará de funcionar y se cerrarán todas sus sesiones. Recibirá un código nuevo para entregárselo.',
     notYourself: 'En su propia cuenta, debe hacerlo otro administrador.',
     deactivate: 'Desactivar',
+    handOverAndDeactivate: 'Traspasar y desactivar',
+    handOverLater: 'Traspasar su trabajo más tarde',
     deactivateTitle: '¿Desactivar a {{name}}?',
     deactivateMessage:
       'Pierde el acceso de inmediato. Su nombre permanece en sus registros y podrá reactivar la cuenta.',

@@ -113,6 +113,8 @@ export const standards: typeof english = {
     column: 'Columna {{letters}}',
     namedColumn: '{{letters}}: {{title}}',
     notUsed: 'Sin usar',
+    legacyEncoding:
+      'Este archivo no está guardado en Unicode, así que un acento o un símbolo puede leerse mal. Si ve alguno incorrecto abajo, guárdelo como XLSX o CSV UTF-8.',
     noHeader:
       'No se encontró una fila de encabezado. Revise las columnas y desmarque las filas que no quiera.',
     otherSheets: 'Solo se importa la hoja «{{sheet}}». Estas también tienen una tabla: {{others}}.',

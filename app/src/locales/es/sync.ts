@@ -137,7 +137,7 @@ export const sync: typeof english = {
     title: 'Título',
     weekend: 'Fin de semana',
   },
-  results: { pending: 'Pendiente', compliant: 'Conforme', nonCompliant: 'No conforme', na: 'N/A' },
+  results: { pending: 'Pendiente', compliant: 'Cumple', nonCompliant: 'No cumple', na: 'N/A' },
   grades: { minor: 'Menor', major: 'Mayor', critical: 'Crítico' },
   auditStatuses: {
     planned: 'Planificada',

@@ -9,7 +9,8 @@ export type MaintenanceParams = {
       }
     | undefined;
   WorkOrder: { id: Id };
-  RepairRequest: { equipmentId?: Id } | undefined;
+  /** `id` corrects a request that the server refused. */
+  RepairRequest: { equipmentId?: Id; id?: Id } | undefined;
   WorkLog: { id: Id; completes?: boolean };
   Equipment: { id: Id };
   EquipmentEditor: { id?: Id } | undefined;

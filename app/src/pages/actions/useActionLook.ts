@@ -4,7 +4,7 @@ import { useFormat, type PillProps } from '../../components';
 import { useActor, useDepartments, usePeople, useToday } from '../../services/core';
 import type { Tone } from '../../theme';
 
-const TONES: Record<ActionStatus, Tone> = {
+export const ACTION_TONES: Record<ActionStatus, Tone> = {
   open: 'neutral',
   submitted: 'warning',
   verified: 'good',
@@ -27,7 +27,7 @@ export function useActionLook(action: CorrectiveAction): ActionLook {
   const owner = usePeople().nameOf(action.ownerId);
   const department = useDepartments().nameOf(action.departmentId);
   const isLate = isOverdue(action, today);
-  const tone = isLate ? 'bad' : TONES[action.status];
+  const tone = isLate ? 'bad' : ACTION_TONES[action.status];
 
   function label(): string {
     const status = t(`actions.statuses.${action.status}`);

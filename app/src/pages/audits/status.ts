@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../services/core';
 import type { Tone } from '../../theme';
 
-export const AUDIT_TONES: Record<AuditStatus, Tone> = {
+const AUDIT_TONES: Record<AuditStatus, Tone> = {
   planned: 'neutral',
   inProgress: 'progress',
   completed: 'warning',

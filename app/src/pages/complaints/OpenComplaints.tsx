@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { FigureCard, Inline, Pill, Pressable } from '../../components';
 import { useAppNavigation } from '../../navigation';
 import { complaintResource } from '../../services/complaints';
-import { useCount } from '../../services/core';
+import { useFigure } from '../../services/dashboard';
 import { size, space } from '../../theme';
 import { SEVERITY_TONES } from './useComplaintLook';
 
@@ -14,7 +14,11 @@ const WORST_FIRST = [...SEVERITIES].reverse();
 function SeverityCount({ severity }: { severity: Severity }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const count = useCount(complaintResource, { open: true, severity });
+  const count = useFigure(
+    complaintResource,
+    { open: true, severity },
+    (figures) => figures.openComplaints[severity],
+  );
   if (!count) return null;
   return (
     <Pressable onPress={() => navigation.navigate('Complaints', { severity })} style={styles.target}>
@@ -27,7 +31,9 @@ function SeverityCount({ severity }: { severity: Severity }): ReactElement | nul
 export function OpenComplaints(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const count = useCount(complaintResource, { open: true });
+  const count = useFigure(complaintResource, { open: true }, ({ openComplaints }) =>
+    SEVERITIES.reduce((sum, severity) => sum + openComplaints[severity], 0),
+  );
   return (
     <FigureCard
       icon="complaint"
@@ -38,7 +44,7 @@ export function OpenComplaints(): ReactElement {
       onPress={() => navigation.navigate('Complaints')}
     >
       {count ? (
-        <Inline wrap gap={0}>
+        <Inline wrap gap={0} style={styles.counts}>
           {WORST_FIRST.map((severity) => (
             <SeverityCount key={severity} severity={severity} />
           ))}
@@ -49,5 +55,7 @@ export function OpenComplaints(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The targets are taller than their pills.
+  counts: { marginTop: -space.xs, marginBottom: -10 },
   target: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
 });

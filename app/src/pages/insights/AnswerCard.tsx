@@ -1,22 +1,14 @@
-import type { ActionStatus } from '@hqms/domain/actions';
 import type { AnswerRecord } from '@hqms/domain/insights';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Rows, useFormat } from '../../components';
 import { useAppNavigation } from '../../navigation';
 import { useDepartments } from '../../services/core';
-import type { Tone } from '../../theme';
+import { ACTION_TONES } from '../actions/useActionLook';
 
 interface AnswerCardProps {
   answer: AnswerRecord;
 }
-
-const ACTION_TONES: Record<ActionStatus, Tone> = {
-  open: 'neutral',
-  submitted: 'warning',
-  verified: 'good',
-  reopened: 'bad',
-};
 
 /** An answer opens its audit, and each of its actions opens that action. */
 export function AnswerCard({ answer }: AnswerCardProps): ReactElement {
@@ -32,9 +24,9 @@ export function AnswerCard({ answer }: AnswerCardProps): ReactElement {
         <Row
           icon={isFinding ? 'warning' : 'tick'}
           tone={tone}
-          title={`${format.dayOf(answer.completedAt)} · ${department} · ${answer.auditTitle}`}
-          caption={[answer.question, answer.note].filter(Boolean).join('\n')}
-          status={{ label: t(`history.values.${answer.result}`), tone }}
+          title={`${department} · ${format.dayOf(answer.completedAt)}`}
+          caption={[answer.auditTitle, answer.question, answer.note].filter(Boolean).join('\n')}
+          status={{ label: t(`round.results.${answer.result}`), tone }}
           onPress={() => navigation.navigate('Audit', { id: answer.auditId })}
         />
         {answer.actions.map(({ id, description, status }) => (
@@ -43,7 +35,7 @@ export function AnswerCard({ answer }: AnswerCardProps): ReactElement {
             icon="action"
             tone="neutral"
             title={description}
-            status={{ label: t(`history.values.${status}`), tone: ACTION_TONES[status] }}
+            status={{ label: t(`actions.statuses.${status}`), tone: ACTION_TONES[status] }}
             onPress={() => navigation.navigate('Action', { id })}
           />
         ))}

@@ -2,8 +2,8 @@ import { lastMonths, type InsightFilter, type Period } from '@hqms/domain/insigh
 import { oversees } from '@hqms/domain/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, DayPicker, Inline, PickerChip, useFormat } from '../../components';
-import { useActor, useAll, useDepartments, useToday } from '../../services/core';
+import { Chip, DayPicker, DepartmentChip, Inline, PickerChip, useFormat } from '../../components';
+import { useActor, useAll, useToday } from '../../services/core';
 import { checklistResource } from '../../services/standards';
 
 export type DatedFilter = InsightFilter & Period;
@@ -63,7 +63,6 @@ export function InsightFilters({ filter, onChange }: InsightFiltersProps): React
   const { t } = useTranslation();
   const actor = useActor();
   const checklists = useAll(checklistResource, {}).items;
-  const departments = useDepartments().all.filter(({ id }) => oversees(actor, id));
   return (
     <Inline wrap>
       <PeriodChips filter={filter} onChange={onChange} />
@@ -76,12 +75,8 @@ export function InsightFilters({ filter, onChange }: InsightFiltersProps): React
         value={filter.checklistId}
         onChange={(checklistId) => onChange({ checklistId })}
       />
-      <PickerChip
-        label={t('common.department')}
-        options={[
-          { value: undefined, label: t('common.allDepartments') },
-          ...departments.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
+      <DepartmentChip
+        only={({ id }) => oversees(actor, id)}
         value={filter.departmentId}
         onChange={(departmentId) => onChange({ departmentId })}
       />

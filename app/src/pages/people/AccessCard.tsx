@@ -1,7 +1,7 @@
 import type { InvitedUser, User } from '@hqms/domain/people';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, confirm, Inline, Text, useAttempt } from '../../components';
+import { Button, ButtonRow, Card, confirm, Text, useAttempt } from '../../components';
 import { useActor } from '../../services/core';
 import { usePeopleWrites } from '../../services/people';
 import { CodeDialog } from './CodeDialog';
@@ -35,7 +35,7 @@ export function AccessCard({ user }: { user: User }): ReactElement {
   return (
     <Card title={t('people.users.access')}>
       {user.active ? (
-        <Inline wrap>
+        <ButtonRow>
           <Button
             label={t('people.users.reset')}
             icon="key"
@@ -50,9 +50,9 @@ export function AccessCard({ user }: { user: User }): ReactElement {
             {...guarded}
             onPress={() => setDeactivating(true)}
           />
-        </Inline>
+        </ButtonRow>
       ) : (
-        <Inline>
+        <ButtonRow>
           <Button
             label={t('people.users.reactivate')}
             icon="undo"
@@ -60,7 +60,7 @@ export function AccessCard({ user }: { user: User }): ReactElement {
             {...guarded}
             onPress={reactivate}
           />
-        </Inline>
+        </ButtonRow>
       )}
       {reason !== null && <Text variant="caption">{reason}</Text>}
       {reset && <CodeDialog user={reset} onClose={() => setReset(null)} />}

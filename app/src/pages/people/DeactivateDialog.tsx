@@ -1,12 +1,11 @@
 import type { User } from '@hqms/domain/people';
 import { field } from '@hqms/domain/validation';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { FormDialog, Text, toast, useForm } from '../../components';
+import { CheckboxField, FormDialog, ReadFallback, Text, toast, useForm } from '../../components';
 import { usePeopleWrites } from '../../services/people';
-import { space } from '../../theme';
-import { HandOver } from '../planning/handover/HandOver';
+import { HandOverFields } from '../planning/handover/HandOverFields';
+import { useHandOver } from '../planning/handover/useHandOver';
 
 const NO_FIELDS = field.shape({});
 
@@ -15,33 +14,41 @@ interface DeactivateDialogProps {
   onClose: () => void;
 }
 
+/** One button hands the work on and deactivates. The hand-over can be put off, as access may have to end at once. */
 export function DeactivateDialog({ user, onClose }: DeactivateDialogProps): ReactElement {
   const { t } = useTranslation();
   const writes = usePeopleWrites();
   const name = user.displayName;
-  const form = useForm({
-    schema: NO_FIELDS,
-    initialValues: {},
-    async onSubmit() {
-      await writes.editUser(user, { active: false });
-      toast(t('people.users.wasDeactivated', { name }));
-    },
-  });
+
+  async function deactivate(): Promise<void> {
+    await writes.editUser(user, { active: false });
+    toast(t('people.users.wasDeactivated', { name }));
+  }
+  const handOver = useHandOver(user.id, deactivate);
+  const alone = useForm({ schema: NO_FIELDS, initialValues: {}, onSubmit: deactivate });
+  const [isPutOff, setPutOff] = useState(false);
+  const handsOver = handOver.hasWork && !isPutOff;
+  // The work is gone once it is handed on, but a deactivation that fails after that must still show.
+  const isUnderWay = handOver.form.submitting || (!handOver.hasWork && handOver.form.error !== undefined);
+  const form = handsOver ? handOver.form : alone;
+
   return (
     <FormDialog
-      form={form}
+      form={isUnderWay ? { ...handOver.form, submit: form.submit } : form}
       title={t('people.users.deactivateTitle', { name })}
-      submitLabel={t('people.users.deactivate')}
+      submitLabel={t(handsOver ? 'people.users.handOverAndDeactivate' : 'people.users.deactivate')}
       destructive
       onClose={onClose}
     >
       <Text>{t('people.users.deactivateMessage')}</Text>
-      <View style={styles.flush}>
-        <HandOver userId={user.id} />
-      </View>
+      {handOver.hasWork && (
+        <CheckboxField label={t('people.users.handOverLater')} value={isPutOff} onChange={setPutOff} />
+      )}
+      {handOver.unread ? (
+        <ReadFallback read={handOver.unread} />
+      ) : (
+        <HandOverFields handOver={handOver} listOnly={isPutOff} />
+      )}
     </FormDialog>
   );
 }
-
-// The card's own padding would indent it from the dialog's text.
-const styles = StyleSheet.create({ flush: { marginHorizontal: -space.card } });

@@ -2,6 +2,7 @@ import type { Department } from '@hqms/domain/people';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, RecordCard, RecordList, RecordMark, Screen } from '../../components';
+import { sortByName } from '../../locales';
 import { departmentResource, useAll, usePeople } from '../../services/core';
 import { DepartmentDialog } from './DepartmentDialog';
 
@@ -22,7 +23,7 @@ export function DepartmentsScreen(): ReactElement {
       mainAction={list.items.length > 0 && add}
     >
       <RecordList
-        list={list}
+        list={{ ...list, items: sortByName(list.items, ({ name }) => name) }}
         empty={{
           icon: 'department',
           title: t('people.departments.empty'),

@@ -1,4 +1,4 @@
-import { newOrganisationSchema } from '@hqms/domain/people';
+import { newOrganisationSchema, type Organisation } from '@hqms/domain/people';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,6 +16,7 @@ import { useAppNavigation } from '../../navigation';
 import { useOrganisation } from '../../services/core';
 import { usePeopleWrites } from '../../services/people';
 import { TimeZoneField } from './TimeZoneField';
+import { useClash } from './useClash';
 import { useConnectionReason } from './useConnectionReason';
 
 const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
@@ -26,11 +27,25 @@ export function OrganisationScreen(): ReactElement {
   const format = useFormat();
   const writes = usePeopleWrites();
   const [opened] = useState(useOrganisation());
+  const clash = useClash<Pick<Organisation, 'name' | 'timeZone' | 'weekend'>, Organisation>(
+    writes.editOrganisation,
+    {
+      name: { label: t('people.organisation.name'), text: ({ name }) => name },
+      timeZone: {
+        label: t('people.organisation.timeZone'),
+        text: ({ timeZone }) => timeZone.replaceAll('_', ' '),
+      },
+      weekend: {
+        label: t('people.organisation.weekend'),
+        text: ({ weekend }) => weekend.map(format.weekday).join(', '),
+      },
+    },
+  );
   const form = useForm({
     schema: newOrganisationSchema,
     initialValues: { name: opened.name, timeZone: opened.timeZone, weekend: opened.weekend },
     async onSubmit(input) {
-      await writes.editOrganisation(opened, input);
+      await clash.save(opened, input);
       toast(t('common.saved'));
       navigation.goBack();
     },
@@ -61,6 +76,7 @@ export function OrganisationScreen(): ReactElement {
           </Inline>
         </FieldFrame>
       </Card>
+      {clash.dialog}
     </FormScreen>
   );
 }

@@ -3,11 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, FormScreen, LoadedScreen, Notice, TextField, toast, useForm } from '../../components';
 import { useAppNavigation, useParams } from '../../navigation';
-import { useRecord } from '../../services/core';
+import { useDepartments, useRecord } from '../../services/core';
 import { usePeopleWrites, userResource } from '../../services/people';
 import { HandOver } from '../planning/handover/HandOver';
 import { AccessCard } from './AccessCard';
 import { RoleCard } from './RoleCard';
+import { useClash } from './useClash';
 import { useConnectionReason } from './useConnectionReason';
 
 const changesSchema = userEditSchema.omit(['version']);
@@ -17,6 +18,15 @@ function UserForm({ user }: { user: User }): ReactElement {
   const navigation = useAppNavigation();
   const writes = usePeopleWrites();
   const [opened] = useState(user);
+  const departments = useDepartments();
+  const clash = useClash<Pick<User, 'displayName' | 'role' | 'departmentIds'>, User>(writes.editUser, {
+    displayName: { label: t('people.users.name'), text: ({ displayName }) => displayName },
+    role: { label: t('people.users.role'), text: ({ role }) => t(`common.roles.${role}`) },
+    departmentIds: {
+      label: t('people.users.departments'),
+      text: ({ departmentIds }) => departmentIds.map(departments.nameOf).join(', '),
+    },
+  });
   const form = useForm({
     schema: changesSchema,
     initialValues: {
@@ -25,7 +35,7 @@ function UserForm({ user }: { user: User }): ReactElement {
       departmentIds: opened.departmentIds,
     },
     async onSubmit(input) {
-      await writes.editUser(opened, input);
+      await clash.save(opened, input);
       toast(t('common.saved'));
       navigation.goBack();
     },
@@ -51,6 +61,7 @@ function UserForm({ user }: { user: User }): ReactElement {
       </Card>
       <RoleCard role={form.field('role')} departmentIds={form.field('departmentIds')} />
       <AccessCard user={user} />
+      {clash.dialog}
     </FormScreen>
   );
 }

@@ -20,6 +20,8 @@ type Verb = 'assign' | 'start' | 'complete' | 'cancel';
 
 export interface OrderWrites {
   request: (input: NewOrder) => Promise<WorkOrder>;
+  /** Sends a refused request again, with other equipment or words. */
+  correctRequest: (refused: WorkOrder, input: NewOrder) => Promise<WorkOrder>;
   /** `opened` is the order as the form first showed it. */
   edit: (opened: WorkOrder, values: OrderEdit) => Promise<WorkOrder>;
   assign: (seen: WorkOrder, assigneeId: Id) => Promise<WorkOrder>;
@@ -59,6 +61,14 @@ export function orderWritesOf(workspace: Workspace): OrderWrites {
         label: labelOf(workspace, 'maintenance.changes.requested', input.equipmentId),
         body: input,
         rule: (occasion) => requestRepair(input, assetOf(workspace, input.equipmentId).equipment, occasion),
+      }),
+
+    correctRequest: (refused, input) =>
+      writes.edit(orderResource, refused, {
+        label: labelOf(workspace, 'maintenance.changes.requested', input.equipmentId),
+        values: input,
+        rule: ({ id }, _changes, occasion) =>
+          requestRepair({ ...input, id }, assetOf(workspace, input.equipmentId).equipment, occasion),
       }),
 
     edit: (opened, values) =>

@@ -1,7 +1,7 @@
 import type { ErrorCodeOf } from '@hqms/domain/errors';
 
 export const actions: Record<ErrorCodeOf<'actions'>, string> = {
-  notAFinding: 'Solo un punto no conforme puede tener una acción correctiva.',
+  notAFinding: 'Solo una pregunta que no cumple puede tener una acción correctiva.',
   actionNotOpen: 'Solo se puede cambiar mientras la acción está abierta o reabierta.',
   actionNotSubmitted: 'No hay evidencia pendiente de revisión.',
   actionVerified: 'La acción está verificada. Reábrala para cambiarla.',

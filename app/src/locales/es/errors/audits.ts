@@ -14,7 +14,7 @@ export const audits: Record<ErrorCodeOf<'audits'>, string> = {
   auditFinished: 'La auditoría está completada. Reábrala para cambiarla.',
   noQuestions: 'Añada al menos una pregunta antes de empezar.',
   itemsPending: 'Responda primero todos los puntos. Pendientes: {{total}}.',
-  findingsWithoutAction: 'Cada punto no conforme necesita una acción correctiva. Faltan: {{total}}.',
+  findingsWithoutAction: 'Cada pregunta que no cumple necesita una acción correctiva. Faltan: {{total}}.',
   actionsUnverified: 'Primero hay que verificar todas las acciones correctivas. En espera: {{total}}.',
   withdrawActionsFirst: 'Retire las acciones correctivas de este hallazgo antes de cambiar la respuesta.',
   wordingChanged: 'La pregunta se modificó antes de iniciar la auditoría. Ahora dice: {{question}}',

@@ -9,6 +9,6 @@ export const maintenance: Record<ErrorCodeOf<'maintenance'>, string> = {
   orderAlreadyStarted: 'El trabajo de esta orden ya comenzó.',
   orderHoldsEquipmentDown:
     'El equipo está fuera de servicio. Complete esta orden o devuélvalo antes al servicio.',
-  notAMaintainer: 'Elija a un ingeniero o un administrador.',
+  notAMaintainer: 'Elija a un técnico o un administrador.',
   overlapsEarlierDowntime: 'No puede ser anterior al final de la parada previa de esta orden.',
 };

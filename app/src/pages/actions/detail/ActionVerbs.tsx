@@ -8,7 +8,7 @@ import {
 import { refusalOf } from '@hqms/domain/errors';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, Inline, toast, useAttempt, type ButtonProps } from '../../../components';
+import { Button, ButtonRow, confirm, toast, useAttempt, type ButtonProps } from '../../../components';
 import { useAppNavigation, useCanOpen } from '../../../navigation';
 import { useActionWrites } from '../../../services/actions';
 import { useAuditRecord } from '../../../services/audits';
@@ -76,11 +76,11 @@ export function ActionVerbs({ action, onWithdrawn }: ActionVerbsProps): ReactEle
   return (
     <>
       {offered.length > 0 && (
-        <Inline wrap>
+        <ButtonRow>
           {offered.map((verb) => (
             <Button key={verb.label} variant="secondary" compact {...verb} />
           ))}
-        </Inline>
+        </ButtonRow>
       )}
       {change && <ChangeDialog action={action} change={change} onClose={() => setChange(null)} />}
     </>

@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { useActionWrites } from '../../../services/actions';
 import { useDraft } from '../../../services/core';
+import { RootCauseField } from '../RootCauseField';
 
 const schema = evidenceSchema.omit(['version']);
 
@@ -65,14 +66,7 @@ export function EvidenceForm({ action, refused }: EvidenceFormProps): ReactEleme
         {...kept('evidenceNote')}
       />
       <PhotoStrip owner={{ type: 'correctiveAction', id: action.id }} photoIds={action.photoIds} editable />
-      <TextField
-        label={t('actions.rootCause')}
-        placeholder={t('actions.rootCauseHint')}
-        optional
-        multiline
-        lines={1}
-        {...kept('rootCause')}
-      />
+      <RootCauseField lines={1} {...kept('rootCause')} />
       {form.error !== undefined && Object.keys(form.problems).length === 0 && (
         <Notice tone="bad" message={form.error} />
       )}

@@ -3,8 +3,8 @@ import { oversees } from '@hqms/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Inline } from '../../../components';
-import { useAppNavigation, useCanOpen } from '../../../navigation';
+import { Card, HistoryButton, Inline } from '../../../components';
+import { useCanOpen } from '../../../navigation';
 import { useActor } from '../../../services/core';
 import { TimelineEvent } from './TimelineEvent';
 
@@ -14,7 +14,6 @@ interface TimelineCardProps {
 
 export function TimelineCard({ action }: TimelineCardProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const canOpen = useCanOpen();
   const seesHistory = oversees(useActor(), action.departmentId) && canOpen('History');
   const { id, timeline, status } = action;
@@ -37,13 +36,7 @@ export function TimelineCard({ action }: TimelineCardProps): ReactElement {
       </View>
       {seesHistory && (
         <Inline>
-          <Button
-            label={t('common.history')}
-            icon="clock"
-            variant="secondary"
-            compact
-            onPress={() => navigation.navigate('History', { rootId: id })}
-          />
+          <HistoryButton rootId={id} />
         </Inline>
       )}
     </Card>

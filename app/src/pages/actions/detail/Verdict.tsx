@@ -1,10 +1,9 @@
 import { givesEvidence, mayCheckAction, type ActionDetail } from '@hqms/domain/actions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   Button,
-  Inline,
+  ButtonRow,
   Notice,
   ReasonDialog,
   Text,
@@ -47,7 +46,7 @@ export function Verdict({ action }: VerdictProps): ReactElement {
       )}
       {auditClosed && <Text variant="caption">{t('errors.auditClosed')}</Text>}
       {(checks || !verifiedAt) && (
-        <Inline>
+        <ButtonRow>
           {checks && (
             <Button
               label={t('actions.evidence.reopen')}
@@ -62,10 +61,9 @@ export function Verdict({ action }: VerdictProps): ReactElement {
               icon="tick"
               disabledReason={checks ? null : whyNot}
               onPress={() => attempt(() => writes.verify(action), t('actions.evidence.verified'))}
-              style={styles.main}
             />
           )}
-        </Inline>
+        </ButtonRow>
       )}
       {reopening && (
         <ReasonDialog
@@ -81,5 +79,3 @@ export function Verdict({ action }: VerdictProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ main: { flexGrow: 1 } });

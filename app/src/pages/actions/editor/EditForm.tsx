@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, DayField, FormScreen, PersonField, TextField } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { useActor } from '../../../services/core';
+import { RootCauseField } from '../RootCauseField';
 import { useEditForm } from './useEditForm';
 
 interface EditFormProps {
@@ -38,14 +39,7 @@ export function EditForm({ action, manages }: EditFormProps): ReactElement {
           {...definition}
           {...form.field('description')}
         />
-        <TextField
-          label={t('actions.rootCause')}
-          placeholder={t('actions.rootCauseHint')}
-          optional
-          multiline
-          lines={2}
-          {...form.field('rootCause')}
-        />
+        <RootCauseField {...form.field('rootCause')} />
       </Card>
       <Card>
         <PersonField label={t('actions.owner')} {...definition} {...form.field('ownerId')} />

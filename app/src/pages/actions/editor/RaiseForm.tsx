@@ -5,6 +5,7 @@ import { Card, DayField, FormScreen, PersonField, TextField, toast, useForm } fr
 import { useAppNavigation } from '../../../navigation';
 import { useActionWrites } from '../../../services/actions';
 import { usePeople, useToday } from '../../../services/core';
+import { RootCauseField } from '../RootCauseField';
 import type { FoundSource, Origin } from '../useActionSource';
 
 interface RaiseFormProps extends FoundSource {
@@ -42,14 +43,7 @@ export function RaiseForm({ origin, source, grade }: RaiseFormProps): ReactEleme
     >
       <Card>
         <TextField label={t('actions.description')} multiline autoFocus {...form.field('description')} />
-        <TextField
-          label={t('actions.rootCause')}
-          placeholder={t('actions.rootCauseHint')}
-          optional
-          multiline
-          lines={2}
-          {...form.field('rootCause')}
-        />
+        <RootCauseField {...form.field('rootCause')} />
       </Card>
       <Card>
         <PersonField label={t('actions.owner')} {...form.field('ownerId')} />

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, DepartmentChip, PickerChip } from '../../../components';
 import { useActor, usePeople } from '../../../services/core';
 import { space } from '../../../theme';
-import { useAuditOptions } from './useAuditOptions';
+import { AuditChip } from './AuditChip';
 
 /** Filters that other screens open the register with. Here they can only be taken off. */
 const NARROWINGS = ['owed', 'toVerify', 'questionId', 'sourceId'] as const;
@@ -20,7 +20,6 @@ export function RegisterChips({ filter, onChange }: RegisterChipsProps): ReactEl
   const { t } = useTranslation();
   const actor = useActor();
   const people = usePeople().all;
-  const audits = useAuditOptions(filter.auditId);
   const set = (changes: ActionFilter): void => onChange({ ...filter, ...changes });
   const owners = [
     { value: undefined, label: t('actions.register.allOwners') },
@@ -65,12 +64,7 @@ export function RegisterChips({ filter, onChange }: RegisterChipsProps): ReactEl
             only={({ id }) => oversees(actor, id)}
             onChange={(departmentId) => set({ departmentId })}
           />
-          <PickerChip
-            label={t('actions.sources.auditItem')}
-            options={audits}
-            value={filter.auditId}
-            onChange={(auditId) => set({ auditId })}
-          />
+          <AuditChip value={filter.auditId} onChange={(auditId) => set({ auditId })} />
         </>
       )}
     </ScrollView>

@@ -27,15 +27,11 @@ export function RegisterTabs({ filter, q, onChange }: RegisterTabsProps): ReactE
     submitted: useActionCount(withTab(filter, 'submitted'), { q }),
     verified: useActionCount(withTab(filter, 'verified'), { q }),
   };
-  function labelOf(tab: Tab): string {
-    if (tab === 'all') return t('common.all');
-    return tab === 'outstanding' ? t('actions.register.outstanding') : t(`actions.statuses.${tab}`);
-  }
   return (
     <StatusTabs<Tab>
       options={(Object.keys(counts) as Tab[]).map((value) => ({
         value,
-        label: labelOf(value),
+        label: t(`actions.register.tabs.${value}`),
         count: counts[value],
       }))}
       value={filter.status ?? (filter.open ? 'outstanding' : 'all')}

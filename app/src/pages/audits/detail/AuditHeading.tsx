@@ -1,10 +1,8 @@
 import type { Audit } from '@hqms/domain/audits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Inline, Notice, Pill, RecordMark, Stack, Text, useFormat } from '../../../components';
+import { Notice, RecordHeading, Text, useFormat } from '../../../components';
 import { useDepartments, usePeople } from '../../../services/core';
-import { space } from '../../../theme';
 import { useAuditStatus } from '../status';
 
 interface AuditHeadingProps {
@@ -29,20 +27,12 @@ export function AuditHeading({ audit, untitled }: AuditHeadingProps): ReactEleme
 
   return (
     <>
-      <Inline wrap>
-        <Stack gap={2} style={styles.words}>
-          {!untitled && (
-            <Text variant="heading" role="heading" aria-level={2}>
-              {`${audit.title} · ${department}`}
-            </Text>
-          )}
-          <Text variant="caption">{summary.filter(Boolean).join(' · ')}</Text>
-        </Stack>
-        <Inline gap={space.xs}>
-          <RecordMark id={audit.id} />
-          <Pill {...status} />
-        </Inline>
-      </Inline>
+      <RecordHeading
+        id={audit.id}
+        title={untitled ? undefined : `${audit.title} · ${department}`}
+        caption={summary.filter(Boolean).join(' · ')}
+        pills={[status]}
+      />
       {closedAt && (
         <Text variant="strong">
           {t('round.audit.closedBy', {
@@ -57,5 +47,3 @@ export function AuditHeading({ audit, untitled }: AuditHeadingProps): ReactEleme
     </>
   );
 }
-
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 200, minWidth: 0 } });

@@ -1,7 +1,6 @@
 import type { Id } from '@hqms/domain/records';
 import type { ReactElement } from 'react';
-import { Card, Loaded, ScrollPane } from '../../../components';
-import { ParkedNotice } from '../../../components/sync/ParkedNotice';
+import { Card, Loaded, ParkedNotice, ScrollPane } from '../../../components';
 import { useAudit } from '../../../services/audits';
 import { SealStatus } from '../../surveyor/SealStatus';
 import { AuditHeading } from './AuditHeading';

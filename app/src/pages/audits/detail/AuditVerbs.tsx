@@ -1,8 +1,8 @@
 import { mayRunAudits } from '@hqms/domain/audits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Inline, useAttempt } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Button, ButtonRow, HistoryButton, useAttempt } from '../../../components';
 import { useProblemText } from '../../../locales';
 import { useAppNavigation } from '../../../navigation';
 import { useAuditWrites, type WholeAudit } from '../../../services/audits';
@@ -40,7 +40,7 @@ export function AuditVerbs({ audit }: AuditVerbsProps): ReactElement {
   }
 
   return (
-    <Inline wrap style={styles.verbs}>
+    <ButtonRow>
       {runnable === 'planned' && (
         <>
           <Button
@@ -73,31 +73,18 @@ export function AuditVerbs({ audit }: AuditVerbsProps): ReactElement {
         <Button
           label={t('round.audit.viewChecklist')}
           icon="checklist"
-          style={isPhone && styles.main}
           variant="secondary"
           onPress={openRound}
         />
       )}
       <ChangePlan audit={audit} />
       {runnable === 'inProgress' && <ReasonedVerb audit={audit} verb="cancel" />}
-      {audit.startedAt ? (
-        <View style={styles.reports}>
-          <ReportButtons audit={audit} />
-        </View>
-      ) : (
-        <Button
-          label={t('common.history')}
-          icon="clock"
-          variant="secondary"
-          onPress={() => navigation.navigate('History', { rootId: id })}
-        />
-      )}
-    </Inline>
+      <HistoryButton rootId={id} compact={false} />
+      {audit.startedAt && <ReportButtons audit={audit} />}
+    </ButtonRow>
   );
 }
 
 const styles = StyleSheet.create({
-  verbs: { alignItems: 'flex-start' },
-  reports: { maxWidth: '100%' },
   main: { width: '100%' },
 });

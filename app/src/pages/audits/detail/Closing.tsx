@@ -3,11 +3,12 @@ import { closeAudit, type Audit } from '@hqms/domain/audits';
 import { refusalOf } from '@hqms/domain/errors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, confirm, Inline, Text, useAttempt } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { Button, ButtonRow, confirm, Inline, Text, useAttempt } from '../../../components';
 import { useAuditWrites } from '../../../services/audits';
 import { useOccasion } from '../../../services/core';
-import { colors, space } from '../../../theme';
+import { useLayout } from '../../../theme';
 import { ReasonedVerb } from './ReasonedVerb';
 
 interface ClosingProps {
@@ -21,6 +22,7 @@ export function Closing({ audit, actions }: ClosingProps): ReactElement {
   const writes = useAuditWrites();
   const attempt = useAttempt();
   const occasion = useOccasion();
+  const { isPhone } = useLayout();
   const blockers = refusalOf(() => closeAudit(audit, actions, occasion()))?.blockers;
   const blocked = blockers && t('round.audit.closeBlocked', { count: blockers.length });
 
@@ -34,26 +36,31 @@ export function Closing({ audit, actions }: ClosingProps): ReactElement {
   }
 
   return (
-    <Inline wrap style={styles.closing}>
-      <Text variant="caption" tone={blocked ? undefined : 'good'} style={styles.reason}>
-        {blocked ?? t('round.audit.readyToClose')}
-      </Text>
-      <Inline wrap style={styles.buttons}>
-        <ReasonedVerb audit={audit} verb="reopen" />
-        <Button
-          label={t('round.audit.close')}
-          icon="lock"
-          disabledReason={blocked}
-          hideReason
-          onPress={() => void close()}
-        />
+    <>
+      <Divider />
+      <Inline wrap>
+        <Text variant="caption" tone={blocked ? undefined : 'good'} style={styles.reason}>
+          {blocked ?? t('round.audit.readyToClose')}
+        </Text>
+        <View style={[styles.buttons, isPhone && styles.whole]}>
+          <ButtonRow>
+            <ReasonedVerb audit={audit} verb="reopen" />
+            <Button
+              label={t('round.audit.close')}
+              icon="lock"
+              disabledReason={blocked}
+              hideReason
+              onPress={() => void close()}
+            />
+          </ButtonRow>
+        </View>
       </Inline>
-    </Inline>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  closing: { paddingTop: space.gap, borderTopWidth: 1, borderTopColor: colors.hairline },
   reason: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
   buttons: { flexShrink: 1 },
+  whole: { width: '100%' },
 });

@@ -7,6 +7,12 @@ import { useAuditItems, type WholeAudit } from '../../../services/audits';
 import { scoreTone, space, type Tone } from '../../../theme';
 import { useSectionName } from '../../round/state/progress';
 
+const ANSWERS = [
+  ['compliant', 'good'],
+  ['nonCompliant', 'bad'],
+  ['na', 'neutral'],
+] as const;
+
 /** The score and each section's, beside the department's previous ones. */
 export function ScoreSummary({ audit }: { audit: WholeAudit }): ReactElement {
   const { t } = useTranslation();
@@ -14,6 +20,8 @@ export function ScoreSummary({ audit }: { audit: WholeAudit }): ReactElement {
   const { tally, previous, status } = audit;
   const sections = sectionScores(useAuditItems(audit.id));
   const nameOf = useSectionName(sections.length);
+  // A lone section would only repeat the ring, so the answers are counted instead.
+  const showsSections = sections.length > 1 && status !== 'cancelled';
   const isScored = status === 'completed' || status === 'closed';
   // A cancelled audit never has a score, provisional or not.
   const score = status === 'inProgress' ? scoreOf(tally) : audit.score;
@@ -42,7 +50,7 @@ export function ScoreSummary({ audit }: { audit: WholeAudit }): ReactElement {
             tone="progress"
           />
         )}
-        {status !== 'cancelled' &&
+        {showsSections &&
           sections.map((one) => (
             <Bar
               key={one.section ?? ''}
@@ -51,6 +59,17 @@ export function ScoreSummary({ audit }: { audit: WholeAudit }): ReactElement {
               figure={format.score(one.score)}
               share={(one.score ?? 0) / 100}
               tone={scoreTone(one.score)}
+            />
+          ))}
+        {isScored &&
+          !showsSections &&
+          ANSWERS.map(([result, tone]) => (
+            <Bar
+              key={result}
+              name={t(`round.results.${result}`)}
+              figure={format.number(tally[result])}
+              share={tally[result] / totalOf(tally)}
+              tone={tone}
             />
           ))}
         {status === 'inProgress' && <Text variant="caption">{t('round.audit.provisional')}</Text>}

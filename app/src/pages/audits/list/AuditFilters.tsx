@@ -29,7 +29,7 @@ function useTab(search: AuditSearch, tab: AuditTab): Option<AuditTab> & { count?
   // The last count stays until the next is known, so that the tabs do not move under a finger.
   const [lastCount, setLastCount] = useState(count);
   if (count !== undefined && count !== lastCount) setLastCount(count);
-  return { value: tab, label: t(`audits.status.${tab}`), count: count ?? lastCount };
+  return { value: tab, label: t(`audits.tabs.${tab}`), count: count ?? lastCount };
 }
 
 export function AuditFilters({ search, onChange }: AuditFiltersProps): ReactElement {

@@ -15,8 +15,8 @@ function useFilterText(filter: AuditFilter): string {
   const lead = usePeople().nameOf(filter.leadAuditorId);
   const completed = periodText({ from: filter.completedFrom, to: filter.completedTo });
   const parts = [
-    filter.open && t('audits.status.open'),
-    filter.status && t(`audits.status.${filter.status}`),
+    filter.open && t('audits.tabs.open'),
+    filter.status && t(`audits.tabs.${filter.status}`),
     filter.late && t('audits.late'),
     filter.readyToClose && t('audits.filters.readyToClose'),
     useDepartments().nameOf(filter.departmentId),

@@ -1,26 +1,16 @@
 import { mayHandleComplaint, mayReadPatientRef, type Complaint } from '@hqms/domain/complaints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Fact, Facts, useFormat } from '../../../components';
-import { useAppNavigation } from '../../../navigation';
+import { Card, Fact, Facts, HistoryButton, useFormat } from '../../../components';
 import { useActor, usePeople } from '../../../services/core';
 
 export function ComplaintFacts({ complaint }: { complaint: Complaint }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useAppNavigation();
   const actor = useActor();
   const people = usePeople();
   const { patientRef } = complaint;
-  const history = mayHandleComplaint(actor, complaint) && (
-    <Button
-      label={t('common.history')}
-      icon="clock"
-      variant="secondary"
-      compact
-      onPress={() => navigation.navigate('History', { rootId: complaint.id })}
-    />
-  );
+  const history = mayHandleComplaint(actor, complaint) && <HistoryButton rootId={complaint.id} />;
 
   return (
     <Card title={t('complaints.details')} trailing={history}>

@@ -1,8 +1,7 @@
 import { isOpenComplaint, mayReopenComplaint, type Complaint } from '@hqms/domain/complaints';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, Notice, ReasonDialog, useAttempt } from '../../../components';
-import { ButtonRow } from '../../../components/layout/ButtonRow';
+import { Button, ButtonRow, confirm, Notice, ReasonDialog, useAttempt } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { useComplaintWrites } from '../../../services/complaints';
 import { useActor } from '../../../services/core';

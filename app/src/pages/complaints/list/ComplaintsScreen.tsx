@@ -1,8 +1,7 @@
 import { isOverseer } from '@hqms/domain/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListDetail, RecordList, Screen } from '../../../components';
-import { useShownRecord } from '../../../components/lists/useShownRecord';
+import { ListDetail, RecordList, Screen, useShownRecord } from '../../../components';
 import { useAppNavigation, useParams } from '../../../navigation';
 import { complaintResource } from '../../../services/complaints';
 import { useActor, useList } from '../../../services/core';

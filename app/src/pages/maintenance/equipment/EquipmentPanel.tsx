@@ -2,9 +2,16 @@ import { mayMaintain, mayReadAllMaintenance, type Equipment } from '@hqms/domain
 import type { Id } from '@hqms/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Fact, Facts, Loaded, ScrollPane, useFormat } from '../../../components';
-import { RecordHeading } from '../../../components/layout/RecordHeading';
-import { ParkedNotice } from '../../../components/sync/ParkedNotice';
+import {
+  Card,
+  Fact,
+  Facts,
+  Loaded,
+  ParkedNotice,
+  RecordHeading,
+  ScrollPane,
+  useFormat,
+} from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { useActor, useDepartments, useRecord } from '../../../services/core';
 import { equipmentResource } from '../../../services/maintenance';

@@ -11,8 +11,8 @@ import {
   SearchField,
   StatusTabs,
   Toolbar,
+  useShownRecord,
 } from '../../../components';
-import { useShownRecord } from '../../../components/lists/useShownRecord';
 import { useAppNavigation } from '../../../navigation';
 import { useActor, useCount, useList } from '../../../services/core';
 import { equipmentResource } from '../../../services/maintenance';

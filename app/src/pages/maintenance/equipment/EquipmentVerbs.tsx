@@ -1,8 +1,7 @@
 import { isOpenRepair, type Equipment } from '@hqms/domain/maintenance';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, Text, useAttempt } from '../../../components';
-import { ButtonRow } from '../../../components/layout/ButtonRow';
+import { Button, ButtonRow, confirm, HistoryButton, Text, useAttempt } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { useHeldChildren } from '../../../services/core';
 import { orderResource, useEquipmentWrites } from '../../../services/maintenance';
@@ -40,12 +39,7 @@ export function EquipmentVerbs({ equipment, maintains }: EquipmentVerbsProps): R
             onPress={() => navigation.navigate('EquipmentEditor', { id })}
           />
         )}
-        <Button
-          label={t('common.history')}
-          icon="clock"
-          variant="secondary"
-          onPress={() => navigation.navigate('History', { rootId: id })}
-        />
+        <HistoryButton rootId={id} compact={false} />
         {mayMarkDown && (
           <Button
             label={t('maintenance.verbs.markDown')}

@@ -7,8 +7,7 @@ import {
 } from '@hqms/domain/maintenance';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Fact, Facts, useFormat } from '../../../components';
-import { Passage } from '../../../components/base/Passage';
+import { Button, Card, Fact, Facts, Passage, useFormat } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { useActor, useOccasion, usePeople } from '../../../services/core';
 

@@ -2,12 +2,17 @@ import { isOpenOrder, mayChangeOrderPhotos, mayMaintain, type WorkOrder } from '
 import type { Id } from '@hqms/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Loaded, PhotoStrip, ScrollPane } from '../../../components';
-import { Passage } from '../../../components/base/Passage';
-import { RecordHeading } from '../../../components/layout/RecordHeading';
-import { ParkedNotice } from '../../../components/sync/ParkedNotice';
+import {
+  Card,
+  Loaded,
+  ParkedNotice,
+  Passage,
+  PhotoStrip,
+  RecordHeading,
+  ScrollPane,
+} from '../../../components';
 import { useAppNavigation } from '../../../navigation';
-import { useActor, useHeld, useRecord } from '../../../services/core';
+import { useActor, useHeld, useRecord, useRecordSync } from '../../../services/core';
 import { equipmentResource, orderResource } from '../../../services/maintenance';
 import { SourceActions } from '../../actions/SourceActions';
 import { OrderFacts } from './OrderFacts';
@@ -31,12 +36,13 @@ function Cards({ order }: { order: WorkOrder }): ReactElement {
   const { id, photoIds } = order;
   const takesPhotos = isOpenOrder(order) && mayChangeOrderPhotos(actor, order);
   const caption = [t(`maintenance.types.${order.type}`), equipment?.location].filter(Boolean).join(' · ');
+  const isUnsent = useRecordSync(id).parked.some(({ kind, target }) => kind === 'create' && target.id === id);
 
   return (
     <>
       <ParkedNotice
         id={id}
-        onEdit={mayMaintain(actor) ? () => navigation.navigate('WorkLog', { id }) : undefined}
+        onEdit={() => navigation.navigate(isUnsent ? 'RepairRequest' : 'WorkLog', { id })}
       />
       <Card>
         <RecordHeading {...{ id, title, caption, pills }} />

@@ -1,8 +1,7 @@
 import { canTakeOrders, type Equipment, type WorkOrder } from '@hqms/domain/maintenance';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Picker, ReasonDialog, useAttempt } from '../../../components';
-import { ButtonRow } from '../../../components/layout/ButtonRow';
+import { Button, ButtonRow, Picker, ReasonDialog, useAttempt } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { usePeople } from '../../../services/core';
 import { useEquipmentWrites, useOrderWrites } from '../../../services/maintenance';

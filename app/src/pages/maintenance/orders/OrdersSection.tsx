@@ -1,8 +1,16 @@
 import { mayMaintain, type OrderFilter } from '@hqms/domain/maintenance';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ListDetail, RecordList, Screen, SearchField, StatusTabs, Toolbar } from '../../../components';
-import { useShownRecord } from '../../../components/lists/useShownRecord';
+import {
+  Chip,
+  ListDetail,
+  RecordList,
+  Screen,
+  SearchField,
+  StatusTabs,
+  Toolbar,
+  useShownRecord,
+} from '../../../components';
 import { useAppNavigation, useParams } from '../../../navigation';
 import { useActor, useCount, useList } from '../../../services/core';
 import { orderResource } from '../../../services/maintenance';

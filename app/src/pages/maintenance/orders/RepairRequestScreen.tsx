@@ -1,5 +1,5 @@
 import { equipmentLabel, newOrderSchema } from '@hqms/domain/maintenance';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -12,8 +12,8 @@ import {
   useForm,
 } from '../../../components';
 import { useAppNavigation, useParams } from '../../../navigation';
-import { useAll, useErrorText } from '../../../services/core';
-import { equipmentResource, useOrderWrites } from '../../../services/maintenance';
+import { useAll, useErrorText, useHeld, useRecordSync } from '../../../services/core';
+import { equipmentResource, orderResource, useOrderWrites } from '../../../services/maintenance';
 import { usePhotoWrites } from '../../../services/photos';
 
 export function RepairRequestScreen(): ReactElement {
@@ -22,6 +22,9 @@ export function RepairRequestScreen(): ReactElement {
   const writes = useOrderWrites();
   const photoWrites = usePhotoWrites();
   const errorText = useErrorText();
+  const params = useParams<'RepairRequest'>();
+  const creation = useRecordSync(params?.id).parked.find(({ kind }) => kind === 'create');
+  const [refused] = useState(useHeld(orderResource, creation?.target.id));
   const register = useAll(equipmentResource, {});
   const options = register.items
     .filter(({ status }) => status !== 'retired')
@@ -33,13 +36,18 @@ export function RepairRequestScreen(): ReactElement {
 
   const form = useForm({
     schema: newOrderSchema,
+    problems: creation?.error?.problems,
     initialValues: {
-      equipmentId: useParams<'RepairRequest'>()?.equipmentId ?? null,
-      description: '',
+      equipmentId: (refused ?? params)?.equipmentId ?? null,
+      description: refused?.description ?? '',
       photos: [] as string[],
     },
     toInput: ({ equipmentId, description }) => ({ equipmentId, description }),
     async onSubmit(input, { photos }) {
+      if (refused) {
+        await writes.correctRequest(refused, input);
+        return navigation.goBack();
+      }
       const { id } = await writes.request(input);
       // The request is saved whatever happens to a photo. Staying on the form would invite a second one.
       try {
@@ -71,7 +79,7 @@ export function RepairRequestScreen(): ReactElement {
           <ReadFallback read={register} />
         )}
         <TextField label={t('maintenance.fields.fault')} multiline lines={4} {...form.field('description')} />
-        <PhotoField label={t('maintenance.fields.photos')} optional {...form.field('photos')} />
+        {!refused && <PhotoField label={t('maintenance.fields.photos')} optional {...form.field('photos')} />}
       </Card>
     </FormScreen>
   );

@@ -24,12 +24,18 @@ function ScheduleCard({ schedule }: { schedule: MaintenanceSchedule }): ReactEle
 
 export function SchedulesSection({ switcher }: { switcher?: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const [q, setQ] = useState('');
   return (
     <Screen
       title={t('common.tabs.Maintenance')}
       subtitle={t('maintenance.subtitles.schedules')}
       actions={switcher}
+      mainAction={{
+        label: t('maintenance.request'),
+        icon: 'add',
+        onPress: () => navigation.navigate('RepairRequest'),
+      }}
       toolbar={<Toolbar search={<SearchField onSearch={setQ} />} />}
       scroll={false}
     >

@@ -25,9 +25,6 @@ export interface ProgrammeState {
   turn: (direction: 1 | -1) => void;
 }
 
-/** Ward 2 comes before Ward 10. */
-const BY_NAME = new Intl.Collator(undefined, { numeric: true });
-
 const MONTHS = { phone: 3, half: 6, year: 12 };
 
 /** Until the user chooses, the checklist of the next audit that belongs to a programme. */
@@ -64,7 +61,7 @@ export function useProgramme(opening: Opening): ProgrammeState {
   const grid = useMemo(
     () =>
       programmeGrid(
-        departments.filter(({ id }) => oversees(actor, id)).sort((a, b) => BY_NAME.compare(a.name, b.name)),
+        departments.filter(({ id }) => oversees(actor, id)),
         months,
         items,
         today,

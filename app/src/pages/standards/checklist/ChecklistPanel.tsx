@@ -1,13 +1,11 @@
 import { mayManageChecklists, type Checklist } from '@hqms/domain/standards';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Notice, Text } from '../../../components';
-import { ParkedNotice } from '../../../components/sync/ParkedNotice';
+import { ButtonRow, Card, Notice, ParkedNotice, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { useActor } from '../../../services/core';
 import { useStandard } from '../../../services/standards';
 import { UpdatePlanned } from '../../planning/UpdatePlanned';
-import { ButtonRow } from '../parts/ButtonRow';
 import { questionEntries } from '../parts/entries';
 import { EntryList } from '../parts/EntryList';
 import { ExportButton } from '../parts/ExportButton';

@@ -59,6 +59,7 @@ export function ColumnsCard({ kind, preview, onChange }: ColumnsCardProps): Reac
         )
       }
     >
+      {preview.legacyEncoding && <Notice message={t('standards.import.legacyEncoding')} />}
       {headerRow === null && <Notice message={t('standards.import.noHeader')} />}
       {others.length > 0 && (
         <Notice message={t('standards.import.otherSheets', { sheet, others: others.join(', ') })} />

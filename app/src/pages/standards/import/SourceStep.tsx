@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Notice, Screen, Text, TextField, useLeaveGuard } from '../../../components';
+import { Button, ButtonRow, Card, Notice, Screen, Text, TextField, useLeaveGuard } from '../../../components';
 import { useIsOnline } from '../../../services/core';
-import { ButtonRow } from '../parts/ButtonRow';
 import type { Importer } from './useImport';
 
 interface SourceStepProps {

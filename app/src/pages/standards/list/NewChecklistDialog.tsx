@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog, Picker, Row, Rows } from '../../../components';
 import { useAppNavigation, type RouteParams } from '../../../navigation';
 import { useChecklists } from '../../../services/standards';
-import { AuditChooser } from './AuditChooser';
+import { AuditChooser } from '../../audits/AuditChooser';
 
 /** The ways to start a checklist. */
 export function NewChecklistDialog({ onClose }: { onClose: () => void }): ReactElement {
@@ -23,7 +23,13 @@ export function NewChecklistDialog({ onClose }: { onClose: () => void }): ReactE
   }
 
   if (source === 'audit')
-    return <AuditChooser onChoose={(auditId) => openEditor({ auditId })} onClose={onClose} />;
+    return (
+      <AuditChooser
+        title={t('standards.start.audit')}
+        onChoose={(auditId) => openEditor({ auditId })}
+        onClose={onClose}
+      />
+    );
   if (source === 'copy') {
     return (
       <Picker<Id>

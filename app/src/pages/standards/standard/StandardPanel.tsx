@@ -1,11 +1,9 @@
 import { mayManageChecklists, mayManageStandards, type Standard } from '@hqms/domain/standards';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Text } from '../../../components';
-import { ParkedNotice } from '../../../components/sync/ParkedNotice';
+import { Button, ButtonRow, Card, ParkedNotice, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { useActor } from '../../../services/core';
-import { ButtonRow } from '../parts/ButtonRow';
 import { clauseEntries } from '../parts/entries';
 import { EntryList } from '../parts/EntryList';
 import { ExportButton } from '../parts/ExportButton';

@@ -8,6 +8,7 @@ import {
   Card,
   Fact,
   Facts,
+  HistoryButton,
   Loaded,
   ParkedNotice,
   RecordHeading,
@@ -18,7 +19,6 @@ import { useAppNavigation } from '../../../navigation';
 import { useActor, usePeople, useRecord } from '../../../services/core';
 import { assignmentResource, programResource, type ShownAssignment } from '../../../services/training';
 import { ContentRow } from '../ContentRow';
-import { HistoryButton } from '../HistoryButton';
 import { QuizResult } from '../quiz/QuizResult';
 import { useAssignmentLook } from './useAssignmentLook';
 

@@ -8,6 +8,7 @@ import {
   Card,
   Fact,
   Facts,
+  HistoryButton,
   Loaded,
   ParkedNotice,
   RecordHeading,
@@ -20,7 +21,6 @@ import { useActor, useCount, useRecord } from '../../../services/core';
 import { assignmentResource, programResource } from '../../../services/training';
 import { AssignDialog } from '../AssignDialog';
 import { ContentRow } from '../ContentRow';
-import { HistoryButton } from '../HistoryButton';
 import { QuestionRow } from './QuestionRow';
 
 export function ProgramPanel({ id }: { id: Id }): ReactElement {

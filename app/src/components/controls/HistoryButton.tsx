@@ -1,10 +1,16 @@
 import type { Id } from '@hqms/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components';
 import { useAppNavigation } from '../../navigation';
+import { Button } from './Button';
 
-export function HistoryButton({ rootId }: { rootId: Id }): ReactElement {
+interface HistoryButtonProps {
+  rootId: Id;
+  /** False among full-size buttons. */
+  compact?: boolean;
+}
+
+export function HistoryButton({ rootId, compact = true }: HistoryButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -12,7 +18,7 @@ export function HistoryButton({ rootId }: { rootId: Id }): ReactElement {
       label={t('common.history')}
       icon="clock"
       variant="secondary"
-      compact
+      compact={compact}
       onPress={() => navigation.navigate('History', { rootId })}
     />
   );
