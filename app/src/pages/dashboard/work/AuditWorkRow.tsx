@@ -34,7 +34,7 @@ export function AuditWorkRow({ audit }: AuditWorkRowProps): ReactElement {
       return {
         icon: 'audit',
         caption: t('round.progress.answeredOf', { answered: answeredIn(tally), total: totalOf(tally) }),
-        status: { tone: 'progress', label: t('round.audit.statuses.inProgress') },
+        status: { tone: 'progress', label: t('audits.status.inProgress') },
       };
     }
     if (audit.status === 'completed') {
@@ -45,8 +45,8 @@ export function AuditWorkRow({ audit }: AuditWorkRowProps): ReactElement {
       };
     }
     const status: PillProps = isLate(audit, today)
-      ? { tone: 'bad', label: t('round.audit.late') }
-      : { tone: 'neutral', label: t('round.audit.statuses.planned') };
+      ? { tone: 'bad', label: t('audits.late') }
+      : { tone: 'neutral', label: t('audits.status.planned') };
     return { icon: 'calendar', caption: when(), status };
   }
   const shown = look();
