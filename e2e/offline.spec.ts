@@ -265,6 +265,36 @@ test('a full disk is reported, and the answer does not show as given', async ({ 
   expect((await hospital.officer.get(`/audits/${id}`)).tally.pending).toBe(1);
 });
 
+test('an answer shows before a slow disk has it, and is taken back if the write fails', async ({
+  page,
+  hospital,
+}) => {
+  const { id } = await hospital.startAudit(2);
+  await signIn(page, 'officer', `audits/${id}/round`);
+  await expect(row(page, 1)).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await goOffline(page);
+  await answer(page, 1, 'N/A');
+  await expect(mark(page, kept(1))).toBeVisible();
+  // A transaction stays open for as long as it is given work, and aborts as on a full disk when told to.
+  await page.evaluate(() => {
+    IDBTransaction.prototype.commit = function () {
+      const store = this.objectStore('entries');
+      const goOn = () => ('isFull' in window ? this.abort() : (store.get('none').onsuccess = goOn));
+      goOn();
+    };
+  });
+  await answer(page, 2, 'Compliant');
+  await expect(shown(page, '2/2')).toBeVisible();
+  await expect(mark(page, kept(1))).toBeVisible();
+
+  await page.evaluate(() => Object.assign(window, { isFull: true }));
+  await expect(choice(page, 2, 'Compliant')).not.toBeChecked();
+  await expect(shown(page, '1/2')).toBeVisible();
+  await expect(shown(page, /^This device is out of space/)).toBeVisible();
+  await expect(choice(page, 1, 'N/A')).toBeChecked();
+});
+
 test('after a kill, 40 answers of 60 are there and are sent', async ({ page, hospital }) => {
   const { id } = await hospital.startAudit(60);
   await signIn(page, 'officer', `audits/${id}/round`);
@@ -274,6 +304,7 @@ test('after a kill, 40 answers of 60 are there and are sent', async ({ page, hos
     await row(page, number).evaluate((element) => element.scrollIntoView());
     await answer(page, number, 'Compliant');
   }
+  await expect(mark(page, kept(40))).toBeVisible();
 
   page = await killed(page, hospital);
   await expect(shown(page, '20 items pending')).toBeVisible();

@@ -28,6 +28,20 @@ test('an action goes to the manager, due by the grade, and is withdrawn with its
   await expect.poll(stored).toMatchObject({ actions: [], tally: { compliant: 1, nonCompliant: 0 } });
 });
 
+test('a note grows with its text, and shrinks again when the window widens', async ({ page, hospital }) => {
+  const { id } = await hospital.startAudit(1);
+  await page.setViewportSize(PHONE);
+  await signIn(page, 'officer', `audits/${id}/round`);
+  await answer(page, 1, 'Non-compliant');
+  const note = textbox(row(page, 1), 'Note');
+  const height = async () => (await note.boundingBox())?.height ?? 0;
+  await note.fill('The fridge door was open, and its log had no entry for Monday or Tuesday. '.repeat(3));
+  await expect.poll(height).toBeGreaterThan(120);
+  const narrow = await height();
+  await page.setViewportSize({ width: 700, height: PHONE.height });
+  await expect.poll(height).toBeLessThan(narrow - 20);
+});
+
 test('a finding whose action has evidence keeps its answer', async ({ page, hospital }) => {
   const { id, actions } = await hospital.answeredAudit(['nonCompliant']);
   await hospital.staff.verb(`/corrective-actions/${actions[0].id}`, 'submit', { evidenceNote: 'Done' });

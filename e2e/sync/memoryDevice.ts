@@ -11,6 +11,8 @@ export class MemoryDevice {
   full = false;
   /** Called before each change to storage. It may `kill` the app, and then the change is not made. */
   beforeWrite = () => {};
+  /** A write to the disk waits for this before it succeeds or fails. */
+  diskDelay: Promise<unknown> | undefined;
   private life = { over: false };
 
   /** Stops the app dead: nothing that it was doing reaches storage or the network, or ever finishes. */
@@ -35,14 +37,16 @@ export class MemoryDevice {
     const disk: Disk = {
       read: (prefix) =>
         reading(() => under(this.rows, prefix).map((key) => [key, this.rows.get(key)!] as const)),
-      write: (rows) =>
-        writing(
+      write: async (rows) => {
+        if (this.diskDelay) await this.diskDelay;
+        return writing(
           rows.some(([, value]) => value !== null),
           () =>
             rows.forEach(([key, value]) =>
               value === null ? this.rows.delete(key) : this.rows.set(key, value),
             ),
-        ),
+        );
+      },
       erase: (prefix) =>
         writing(false, () => under(this.rows, prefix).forEach((key) => this.rows.delete(key))),
     };

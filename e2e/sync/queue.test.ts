@@ -1,6 +1,6 @@
 import type { AuditItem } from '@hqms/domain/audits';
 import { createDepartment, editDepartment } from '@hqms/domain/people';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { auditResource } from '../../app/src/services/audits/resource';
 import { composeCount, composeList } from '../../app/src/services/core/lists';
 import { departmentResource } from '../../app/src/services/core/resource';
@@ -116,7 +116,68 @@ test('a photo is never parked for a dead zone or a Wi-Fi login page', async ({ a
   expect(ana.queue).toMatchObject([{ state: 'waiting' }]);
 });
 
-test('a full disk refuses the change before it shows', async ({ ana, round }) => {
+/** Holds up the tablet's disk until the function that it returns is called. */
+function stallDisk({ device }: Tablet) {
+  let release = () => {};
+  device.diskDelay = new Promise<void>((resolve) => (release = resolve));
+  return release;
+}
+
+const aMoment = () => new Promise((resolve) => setTimeout(resolve, 50));
+
+test('an answer shows while it is written, and is neither counted as stored nor sent until then', async ({
+  ana,
+  round,
+}) => {
+  const release = stallDisk(ana);
+  const item = round.item(ana, 0);
+  const stored = vi.fn();
+  const writes = [
+    ana.audits.answer(item, 'nonCompliant').then(stored),
+    ana.audits.answer(item, 'na'),
+    ana.audits.note(item, 'Not in use'),
+  ];
+  const pushed = ana.push();
+  await aMoment();
+
+  expect(round.item(ana, 0)).toMatchObject({ result: 'nonCompliant', note: '' });
+  expect(ana.workspace.outbox).toMatchObject({ stored: 0, unsent: 1 });
+  expect(stored).not.toHaveBeenCalled();
+  expect((await round.onServer()).items[0]).toMatchObject({ result: 'pending' });
+
+  release();
+  await Promise.all([...writes, pushed]);
+  expect(ana.workspace.outbox.unsent).toBe(0);
+  expect((await round.onServer()).items[0]).toMatchObject({ result: 'na', note: 'Not in use', version: 4 });
+});
+
+test('an answer that the disk refuses gives way to the one before it', async ({ ana, round }) => {
+  await ana.audits.answer(round.item(ana, 0), 'na');
+  const release = stallDisk(ana);
+  const answering = ana.audits.answer(round.item(ana, 0), 'compliant');
+  await aMoment();
+  expect(round.item(ana, 0).result).toBe('compliant');
+
+  ana.device.full = true;
+  release();
+  await expect(answering).rejects.toMatchObject({ code: 'storageFull' });
+  expect(round.item(ana, 0).result).toBe('na');
+  expect(ana.workspace.outbox).toMatchObject({ stored: 1, unsent: 1 });
+  await ana.push();
+  expect((await round.onServer()).items[0]).toMatchObject({ result: 'na', version: 2 });
+});
+
+test('any other change shows only once it is on disk', async ({ ana, round }) => {
+  const release = stallDisk(ana);
+  const noting = ana.audits.note(round.item(ana, 0), 'Door found open');
+  await aMoment();
+  expect(round.item(ana, 0).note).toBe('');
+  release();
+  await noting;
+  expect(round.item(ana, 0).note).toBe('Door found open');
+});
+
+test('a full disk refuses a change, and nothing of it stays', async ({ ana, round }) => {
   ana.device.full = true;
   await expect(ana.audits.answer(round.item(ana, 0), 'compliant')).rejects.toMatchObject({
     code: 'storageFull',

@@ -49,6 +49,8 @@ export const httpTransport: Transport = async (
     responseType: binary ? 'arraybuffer' : 'json',
     timeout: file || binary ? FILE_TIMEOUT_MS : TIMEOUT_MS,
     validateStatus: null,
+    // Otherwise each request reads the page's cookies, which blocks the page. We use none.
+    withXSRFToken: false,
   });
   const { status, data } = reply;
   const type = String(reply.headers['content-type']);

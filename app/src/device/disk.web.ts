@@ -1,3 +1,4 @@
+import { unwrap } from 'idb';
 import { browserDatabase, DURABLE, startingWith } from './browserDatabase';
 import type { Disk } from './contracts';
 
@@ -10,18 +11,25 @@ export const disk: Disk = {
   },
 
   async write(rows) {
-    const transaction = (await browserDatabase()).transaction('entries', 'readwrite', DURABLE);
-    const { store, done } = transaction;
+    // Unwrapped, since this runs within a tap and needs no promise for each request.
+    const transaction = unwrap(await browserDatabase()).transaction('entries', 'readwrite', DURABLE);
+    const store = transaction.objectStore('entries');
     try {
-      await Promise.all([
-        done,
-        ...rows.map(async ([key, value]) => (value === null ? store.delete(key) : store.put(value, key))),
-      ]);
+      for (const [key, value] of rows) {
+        if (value === null) store.delete(key);
+        else store.put(value, key);
+      }
+      // Left to itself, it would commit only after the page has heard back about each request.
+      transaction.commit();
     } catch (error) {
       // A request that throws before it is made leaves the others to commit.
-      await Promise.allSettled([done, Promise.resolve().then(() => transaction.abort())]);
+      transaction.abort();
       throw error;
     }
+    await new Promise((resolve, reject) => {
+      transaction.oncomplete = resolve;
+      transaction.onabort = () => reject(transaction.error ?? new Error('The write was abandoned.'));
+    });
   },
 
   async erase(prefix) {

@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessDenied, Screen } from '../components';
 import { PlacementContext, useCanOpen, type RouteName, type RouteParams } from '../navigation';
-import { ShownContext } from '../services/core';
+import { WhileShown } from '../services/core';
 import { CrashBoundary } from './CrashBoundary';
 import { ROUTES } from './registry';
 
@@ -20,22 +20,24 @@ export function RoutedScreen({ route, navigation }: NativeStackScreenProps<Route
     () => ({ goBack: isFirst ? null : () => navigation.goBack(), hasTabBar: !definition?.hidesTabBar }),
     [isFirst, navigation, definition],
   );
+  // The same element, so that being covered or shown does not redraw the screen.
+  const screen = useMemo(() => definition && <definition.component />, [definition]);
   // A screen that is handed another record starts afresh.
   const { id } = (route.params ?? {}) as { id?: string };
 
   return (
     <PlacementContext value={placement}>
-      <ShownContext value={isFocused}>
+      <WhileShown isShown={isFocused}>
         <CrashBoundary key={isFirst ? undefined : id}>
-          {isAllowed && definition ? (
-            <definition.component />
+          {isAllowed && screen ? (
+            screen
           ) : (
             <Screen title={t('common.appName')}>
               <AccessDenied />
             </Screen>
           )}
         </CrashBoundary>
-      </ShownContext>
+      </WhileShown>
     </PlacementContext>
   );
 }

@@ -1,33 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStrandedPhotos } from '../components';
-import { CanOpenContext, type RouteName, type RouteParams } from '../navigation';
+import { CanOpenContext, type RouteName } from '../navigation';
 import { ConflictDialog } from '../pages/sync/ConflictDialog';
 import { useActor } from '../services/core';
 import { navigationTheme } from '../theme/libraries';
 import { linkingFor } from './linking';
-import { mayOpen, ROUTES, stackName, tabsOf } from './registry';
-import { RoutedScreen } from './RoutedScreen';
+import { mayOpen, stackName, tabsOf } from './registry';
 import { TabBar } from './tabBar/TabBar';
-import type { TabName } from './types';
+import { IN_PAGE_TITLES, TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
-const Stack = createNativeStackNavigator<RouteParams>();
-const IN_PAGE_TITLES = { headerShown: false };
-
-/** Every tab can show every screen, so following a link never loses the user's place. */
-function TabStack({ tab }: { tab: TabName }): ReactElement {
-  return (
-    <Stack.Navigator initialRouteName={tab} screenOptions={IN_PAGE_TITLES}>
-      {Array.from(ROUTES.keys(), (name) => (
-        <Stack.Screen key={name} name={name} component={RoutedScreen} />
-      ))}
-    </Stack.Navigator>
-  );
-}
 
 /** The app as a signed-in member sees it. */
 export function Workspace(): ReactElement {

@@ -1,11 +1,8 @@
 import type { DashboardFigures, WorkCounts, WorkKind } from '@hqms/domain/dashboard';
 import type { Stored } from '@hqms/domain/records';
-import { hashKey, useQuery } from '@tanstack/react-query';
-import { useDerived, useIsShown, useWorkspace } from './core/context';
-import { composeCount } from './core/lists';
-import { useGet, type Read } from './core/reads';
+import { useWorkspace } from './core/context';
+import { useCountIn, useGet, type Read } from './core/reads';
 import type { Resource } from './core/resource';
-import { useIsOnline, VIEWPOINT } from './core/session';
 
 const WORK_PATH = '/dashboard/work';
 
@@ -16,18 +13,9 @@ function useCountWithin<Reply, T extends Stored, F extends object>(
   resource: Resource<T, F>,
   filter: F | undefined,
 ): number | undefined {
-  const { reads } = useWorkspace();
-  const reply = useQuery({ ...reads.of<Reply>(path), subscribed: useIsShown() }, reads.queries).data;
-  const isKnown = !useIsOnline() || reply !== undefined;
-  return useDerived(
-    [resource.entity, VIEWPOINT],
-    (workspace) => {
-      if (!filter) return 0;
-      const answer = reply && { ...reply, value: { count: pick(reply.value) } };
-      return isKnown ? composeCount(workspace, resource, filter, { answer }) : undefined;
-    },
-    [hashKey([filter]), reply, isKnown],
-  );
+  const read = useWorkspace().reads.of<Reply>(path);
+  const count = useCountIn(read, pick, resource, filter ?? ({} as F), { enabled: filter !== undefined });
+  return filter ? count : 0;
 }
 
 /** One of the Dashboard's figures, waiting changes included. `filter` is the list that it counts. */

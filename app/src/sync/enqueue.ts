@@ -85,12 +85,24 @@ function mending(parts: Parts, change: Change): (() => Promise<void>) | null {
   return null;
 }
 
+export interface WriteOptions {
+  /** Shows the changes while the disk is still writing them. For a tap whose loss would be seen and redone. */
+  preview?: boolean;
+}
+
 /** Resolves once the changes are on disk. */
-export async function enqueue(parts: Parts, changes: readonly Change[]): Promise<void> {
+export async function enqueue(
+  parts: Parts,
+  changes: readonly Change[],
+  options?: WriteOptions,
+): Promise<void> {
   if (changes.some((change) => mending(parts, change))) {
     for (const change of changes)
       await (mending(parts, change)?.() ?? parts.outbox.append([entryOf(parts, change)]));
   } else if (changes.length > 0) {
-    await parts.outbox.append(changes.map((change) => entryOf(parts, change)));
+    await parts.outbox.append(
+      changes.map((change) => entryOf(parts, change)),
+      options,
+    );
   }
 }

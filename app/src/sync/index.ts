@@ -1,12 +1,13 @@
 export type { Tick } from './cache';
 export { editedFields, mineIn, theirsIn } from './conflicts';
 export { parentsOf, type AnyRecord } from './effects';
+export type { WriteOptions } from './enqueue';
 export { Pacer } from './pacer';
 export type { PhotoSize } from './photos';
 export type { Platform } from './platform';
 export { pathOf, type Answer, type ReadOptions } from './reads';
 export { Runtime } from './runtime';
 export { withDependants } from './schedule';
-export { childrenTopic, queueTopic, recordTopic, STOPPAGES } from './topics';
+export { childrenTopic, QUEUE, queueTopic, readTopic, recordTopic, STOPPAGES, type Topics } from './topics';
 export type { DetailStamp } from './unpack';
 export { Workspace } from './workspace';

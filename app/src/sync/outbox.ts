@@ -4,7 +4,7 @@ import type { Journal } from './journal';
 import { QUEUE_FORMAT } from './layout';
 import type { Records } from './records';
 import { Schedule } from './schedule';
-import { queueTopic, STOPPAGES, type Topics } from './topics';
+import { QUEUE, queueTopic, STOPPAGES, type Topics } from './topics';
 
 interface StoredEntry {
   format: number;
@@ -15,10 +15,11 @@ const readEntry = ({ format, entry }: StoredEntry): QueueEntry[] => (format === 
 
 const bySeq = (a: QueueEntry, b: QueueEntry): number => a.seq - b.seq;
 
-/** The queue: on disk, in the store, and laid over the records. Every change reaches the disk first. */
+/** The queue: on disk, in the store, and laid over the records. A change joins it once it is on disk. */
 export class Outbox {
   private schedule = new Schedule([]);
   private lastSeq = 0;
+  private previewed = 0;
   private readonly seqsAbout = new Map<Id, Set<number>>();
 
   constructor(
@@ -47,6 +48,15 @@ export class Outbox {
   get next(): QueueEntry | undefined {
     const seq = this.schedule.next;
     return seq === undefined ? undefined : this.at(seq);
+  }
+
+  get stored(): number {
+    return this.store.getState().queue.count;
+  }
+
+  /** The changes that show but have not reached the server, those still on their way to the disk included. */
+  get unsent(): number {
+    return this.stored + this.previewed;
   }
 
   get stopped(): readonly QueueEntry[] {
@@ -79,10 +89,24 @@ export class Outbox {
     return ++this.lastSeq;
   }
 
-  async append(entries: readonly QueueEntry[]): Promise<void> {
-    await this.journal.commit(entries.map((entry) => this.rowOf(entry)));
+  /** With `preview`, the records show the entries while they are being written. A failed write takes that back. */
+  async append(entries: readonly QueueEntry[], { preview = false } = {}): Promise<void> {
+    const stored = this.journal.commit(entries.map((entry) => this.rowOf(entry)));
+    if (preview) {
+      for (const entry of entries) this.records.lay(entry);
+      this.setPreviewed(entries.length);
+    }
+    try {
+      await stored;
+    } catch (error) {
+      if (preview) for (const entry of entries) this.records.lift(entry);
+      throw error;
+    } finally {
+      this.setPreviewed(0);
+    }
     for (const entry of entries) {
-      this.show(entry);
+      if (!preview) this.records.lay(entry);
+      this.index(entry);
       this.schedule.append(entry);
       this.store.dispatch(queueSlice.actions.saved(entry));
     }
@@ -117,8 +141,18 @@ export class Outbox {
     return [this.prefix + entry.seq, { format: QUEUE_FORMAT, entry }];
   }
 
+  private setPreviewed(count: number): void {
+    this.previewed = count;
+    this.topics.touch(QUEUE);
+  }
+
   private show(entry: QueueEntry): void {
     this.records.lay(entry);
+    this.index(entry);
+  }
+
+  private index(entry: QueueEntry): void {
+    this.topics.touch(QUEUE);
     for (const id of [entry.target.id, ...entry.parents]) {
       this.seqsAbout.set(id, (this.seqsAbout.get(id) ?? new Set<number>()).add(entry.seq));
       this.topics.touch(queueTopic(id));
@@ -129,6 +163,7 @@ export class Outbox {
     const entry = this.at(seq);
     if (!entry) return;
     this.records.lift(entry);
+    this.topics.touch(QUEUE);
     for (const id of [entry.target.id, ...entry.parents]) {
       this.seqsAbout.get(id)?.delete(seq);
       if (this.countAbout(id) === 0) this.seqsAbout.delete(id);

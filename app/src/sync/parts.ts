@@ -7,6 +7,7 @@ import type { Journal } from './journal';
 import type { Outbox } from './outbox';
 import type { Photos } from './photos';
 import type { Records } from './records';
+import type { Topics } from './topics';
 import type { InTurn } from './turns';
 
 /** What sending, queueing and deciding all work on. */
@@ -14,6 +15,7 @@ export interface Parts {
   userId: Id;
   client: ApiClient;
   journal: Journal;
+  topics: Topics;
   records: Records;
   cache: Cache;
   outbox: Outbox;

@@ -5,6 +5,7 @@ import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { isRefusal } from '../api';
 import type { Tick } from './cache';
 import type { Parts } from './parts';
+import { readTopic } from './topics';
 
 /** What a read left in the query cache. Records are kept once, beside it, so a list holds only ids. */
 export interface Answer<T> {
@@ -52,12 +53,14 @@ export class Reads {
   ) {}
 
   async load(): Promise<void> {
-    const { journal } = this.parts;
+    const { journal, topics } = this.parts;
     for (const [, { key, data, at }] of await journal.load<StoredRead>(this.prefix)) {
       this.queries.setQueryData(key, data, { updatedAt: at - FRESH_MS });
     }
     this.queries.getQueryCache().subscribe((event) => {
-      if (event.type !== 'updated' || event.action.type !== 'success') return;
+      if (event.type !== 'updated') return;
+      topics.touch(readTopic(event.query.queryHash));
+      if (event.action.type !== 'success') return;
       const { queryKey, state } = event.query as {
         queryKey: QueryKey;
         state: { data: unknown; dataUpdatedAt: number };

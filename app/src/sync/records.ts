@@ -59,10 +59,15 @@ export class Records {
   /** In no order. The same array until one of them changes. */
   children<T extends Stored = AnyRecord>(entity: Entity, parentId: Id): readonly T[] {
     const topic = childrenTopic(entity, parentId);
-    const list =
-      this.childLists.get(topic) ??
-      this.idsWithin(entity, parentId).flatMap((id) => this.get(entity, id) ?? []);
-    this.childLists.set(topic, list);
+    let list = this.childLists.get(topic);
+    if (!list) {
+      // A plain loop, since every answer in a checklist of a thousand comes through here.
+      this.childLists.set(topic, (list = []));
+      for (const id of this.childIds.get(topic) ?? []) {
+        const record = this.get(entity, id);
+        if (record) list.push(record);
+      }
+    }
     return list as Stored[] as T[];
   }
 

@@ -4,8 +4,13 @@ import type { Id } from '@hqms/domain/records';
 export const recordTopic = (entity: Entity, id: Id): string => `${entity}/${id}`;
 export const childrenTopic = (entity: Entity, parentId: Id): string => `${entity}<${parentId}`;
 
+export const readTopic = (queryHash: string): string => `read/${queryHash}`;
+
 /** The waiting changes to a record or to any of its parts. */
 export const queueTopic = (id: Id): string => `queue/${id}`;
+
+/** Moves when any change joins or leaves the queue. */
+export const QUEUE = 'queue';
 
 /** Moves when a change stops, or when one that had stopped moves on. */
 export const STOPPAGES = 'stoppages';

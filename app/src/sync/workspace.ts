@@ -15,7 +15,7 @@ import { Cache } from './cache';
 import { Chains } from './chains';
 import { keepMine, takeTheirs } from './conflicts';
 import { Drafts } from './drafts';
-import { discard, enqueue } from './enqueue';
+import { discard, enqueue, type WriteOptions } from './enqueue';
 import { Journal } from './journal';
 import { CACHE, CACHE_FORMAT, type Layout } from './layout';
 import { Outbox } from './outbox';
@@ -73,6 +73,7 @@ export class Workspace implements Parts {
   /** The server's cursor when all on screen was last read. Null when it must be read in any case. */
   private cursor: string | null = null;
   private polledOn = '';
+  private day = { asked: '', today: '' };
   private closed = false;
 
   constructor(private readonly setting: WorkspaceSetting) {
@@ -82,7 +83,9 @@ export class Workspace implements Parts {
     this.client = client;
     this.store = store;
     this.newId = platform.newId;
-    this.journal = new Journal(platform.disk, (stored) => this.report({ storageFull: !stored }));
+    this.journal = new Journal(platform.disk, (stored) => {
+      if (store.getState().link.storageFull === stored) this.report({ storageFull: !stored });
+    });
     this.cache = new Cache(this.records, this.journal, layout.records, platform.now);
     this.outbox = new Outbox(store, this.journal, layout.entries, this.records, this.topics);
     this.chains = new Chains(this.journal, layout.chains);
@@ -128,7 +131,11 @@ export class Workspace implements Parts {
 
   viewpoint(): Viewpoint {
     const { timeZone } = this.organisation;
-    return { actor: this.actor, timeZone, today: localDay(this.now(), timeZone) };
+    const now = this.now();
+    // Finding the day in a zone is slow, every list asks, and a day turns only on a whole minute.
+    const asked = `${now.slice(0, 'YYYY-MM-DDThh:mm'.length)} ${timeZone}`;
+    if (this.day.asked !== asked) this.day = { asked, today: localDay(now, timeZone) };
+    return { actor: this.actor, timeZone, today: this.day.today };
   }
 
   occasion(): Occasion {
@@ -138,11 +145,11 @@ export class Workspace implements Parts {
   }
 
   /** Runs `describe` once every earlier write shows, and resolves when what it pushed is on disk. */
-  write<T>(describe: (changes: Change[], occasion: Occasion) => T): Promise<T> {
+  write<T>(describe: (changes: Change[], occasion: Occasion) => T, options?: WriteOptions): Promise<T> {
     return this.inTurn(async () => {
       const changes: Change[] = [];
       const result = describe(changes, this.occasion());
-      await enqueue(this, changes);
+      await enqueue(this, changes, options);
       return result;
     });
   }

@@ -1,7 +1,7 @@
 import type { Id } from '@hqms/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLabelText, useRecordSync } from '../../services/core';
+import { useLabelText, useParked, type QueueEntry } from '../../services/core';
 import { Notice } from '../base/Notice';
 import { ParkedActions, useParkedReason } from './ParkedActions';
 
@@ -15,9 +15,13 @@ interface ParkedNoticeProps {
 }
 
 /** On a record's screen: the changes to it or its parts that the server refused, and what to do about them. */
-export function ParkedNotice({ id, onEdit }: ParkedNoticeProps): ReactElement {
+export function ParkedNotice({ id, onEdit }: ParkedNoticeProps): ReactElement | null {
+  const parked = useParked(id);
+  return parked.length > 0 ? <Notices id={id} onEdit={onEdit} parked={parked} /> : null;
+}
+
+function Notices({ id, onEdit, parked }: ParkedNoticeProps & { parked: QueueEntry[] }): ReactElement {
   const { t } = useTranslation();
-  const { parked } = useRecordSync(id);
   const labelText = useLabelText();
   const reasonOf = useParkedReason();
   return (

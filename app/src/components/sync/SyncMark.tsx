@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '../../navigation';
-import { useConflict, useData, useSyncStatus } from '../../services/core';
+import { useConflict, useData, useLink, useQueueLength } from '../../services/core';
 import { breakpoints, radius, size, space, tones, type Tone } from '../../theme';
 import { Icon, type IconName } from '../base/Icon';
 import { Pressable } from '../base/Pressable';
@@ -18,7 +18,9 @@ interface Look {
 
 function useLook(): Look {
   const { t } = useTranslation();
-  const { online, stalled, pending, parked } = useSyncStatus();
+  const { online, stalled, parked } = useLink();
+  // Offline the mark says that changes are saved, and online that none is left to send.
+  const pending = useQueueLength(online ? 'unsent' : 'stored');
   const count = parked + Number(useConflict().entry !== undefined);
   if (count > 0) return { tone: 'bad', icon: 'warning', status: t('sync.mark.attention', { count }), count };
   if (!online) {

@@ -45,7 +45,7 @@ function Started({ audit, itemId }: { audit: WholeAudit; itemId: Id | undefined 
       !isPhone &&
       audit.startedAt &&
       t('round.started', { when: format.instant(audit.startedAt) }),
-    !round.isLive && `${t(`round.audit.statuses.${audit.status}`)}, ${t('round.readOnly')}`,
+    !round.isLive && `${t(`audits.status.${audit.status}`)}, ${t('round.readOnly')}`,
   ];
   return (
     <RoundContext value={round}>

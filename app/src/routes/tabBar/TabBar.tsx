@@ -1,12 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { findFocusedRoute } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFloatingGap } from '../../components';
 import type { RouteName } from '../../navigation';
 import { colors, radius, shadows, size, space, useLayout } from '../../theme';
 import { ROUTES, stackName } from '../registry';
 import type { TabName } from '../types';
+import { useWarmTabs } from '../useWarmTabs';
 import { TabButton } from './TabButton';
 
 const LABELLED_FROM = 720;
@@ -21,16 +22,21 @@ export function TabBar({
 }: BottomTabBarProps & { tabs: readonly TabName[] }): ReactElement | null {
   const bottom = useFloatingGap();
   const showsLabels = useLayout().width >= LABELLED_FROM;
+  useWarmTabs({ state, navigation });
+  const press = useCallback(
+    (tab: TabName) => {
+      const { routes, index } = navigation.getState();
+      const route = routes.find(({ name }) => name === stackName(tab));
+      // The stack hears this, and returns to its first screen if its tab is already showing.
+      navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+      if (route !== routes[index]) navigation.navigate(stackName(tab));
+    },
+    [navigation],
+  );
   if (ROUTES.get(findFocusedRoute(state)?.name as RouteName)?.hidesTabBar) return null;
 
   function button(tab: TabName): ReactElement {
-    const route = state.routes.find(({ name }) => name === stackName(tab));
-    const selected = route === state.routes[state.index];
-    function press(): void {
-      // The stack hears this, and returns to its first screen if its tab is already showing.
-      navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
-      if (!selected) navigation.navigate(stackName(tab));
-    }
+    const selected = state.routes[state.index]?.name === stackName(tab);
     const width = showsLabels && tab !== 'More' ? LABELLED_WIDTH : ROUND_WIDTH;
     return (
       <TabButton

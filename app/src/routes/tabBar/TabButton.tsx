@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from 'react-native-paper';
-import { Icon, Pressable, Text, type IconName } from '../../components';
+import { Icon, Pressable, RowText, type IconName } from '../../components';
 import { colors, radius } from '../../theme';
 import { ROUTES } from '../registry';
 import type { TabName } from '../types';
@@ -25,10 +25,11 @@ interface TabButtonProps {
   selected: boolean;
   showsLabel: boolean;
   width: number;
-  onPress: () => void;
+  onPress: (tab: TabName) => void;
 }
 
-export function TabButton({ tab, selected, showsLabel, width, onPress }: TabButtonProps): ReactElement {
+export const TabButton = memo(function TabButton(props: TabButtonProps): ReactElement {
+  const { tab, selected, showsLabel, width, onPress } = props;
   const { t } = useTranslation();
   const useBadge = ROUTES.get(tab)?.useBadge ?? useNoBadge;
   const count = useBadge() ?? 0;
@@ -39,7 +40,7 @@ export function TabButton({ tab, selected, showsLabel, width, onPress }: TabButt
       role="tab"
       aria-selected={selected}
       aria-label={count > 0 ? t('common.tabs.withBadge', { name, count }) : name}
-      onPress={onPress}
+      onPress={() => onPress(tab)}
       style={[styles.tab, { width }, selected && styles.selected]}
     >
       <View>
@@ -51,7 +52,7 @@ export function TabButton({ tab, selected, showsLabel, width, onPress }: TabButt
         )}
       </View>
       {showsLabel && (
-        <Text
+        <RowText
           variant="small"
           color={color}
           numberOfLines={1}
@@ -59,11 +60,11 @@ export function TabButton({ tab, selected, showsLabel, width, onPress }: TabButt
           style={styles.label}
         >
           {name}
-        </Text>
+        </RowText>
       )}
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: { flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radius.round },
@@ -73,6 +74,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -5,
     left: 14,
+    // A browser would otherwise cut it to the icon's width.
+    maxWidth: 40,
     fontSize: 11,
     fontWeight: '700',
     color: colors.text,

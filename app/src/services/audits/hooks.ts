@@ -2,7 +2,7 @@ import type { CorrectiveAction } from '@hqms/domain/actions';
 import type { AuditFilter, AuditItem } from '@hqms/domain/audits';
 import { isSameValue, type Id } from '@hqms/domain/records';
 import { useEffect, useState } from 'react';
-import { childrenTopic, type Workspace } from '../../sync';
+import { childrenTopic, recordTopic, type Workspace } from '../../sync';
 import { actionResource } from '../actions/resource';
 import {
   useCount,
@@ -14,7 +14,7 @@ import {
   useService,
   useWorkspace,
 } from '../core';
-import type { ListOptions, ListRead, Read } from '../core';
+import type { DerivedOptions, ListOptions, ListRead, Read } from '../core';
 import { auditResource, isDetailCurrent, itemResource, itemsOf, withProgress } from './resource';
 import type { HeldAudit, WholeAudit } from './resource';
 import { noteKey, type NoteDraft } from './roundWrites';
@@ -76,6 +76,35 @@ export const useAuditItems = (auditId: Id | undefined): AuditItem[] =>
 
 /** Redraws its caller only when this item changes. */
 export const useAuditItem = (id: Id | undefined): AuditItem | undefined => useHeld(itemResource, id);
+
+/** Redraws its caller only when what `select` picks of the item changes. `select` may use nothing but `inputs`. */
+export function useOfItem<T>(
+  id: Id,
+  select: (item: AuditItem) => T,
+  inputs: unknown[] = [],
+  options?: DerivedOptions,
+): T | undefined {
+  const read = ({ records }: Workspace): T | undefined => {
+    const item = records.get<AuditItem>('auditItem', id);
+    return item && select(item);
+  };
+  return useDerived([recordTopic('auditItem', id)], read, inputs, options);
+}
+
+/** The same for all of an audit's items and actions, which come in no order. */
+export function useOfParts<T>(
+  auditId: Id,
+  select: (items: readonly AuditItem[], actions: readonly CorrectiveAction[]) => T,
+  inputs: unknown[] = [],
+  options?: DerivedOptions,
+): T {
+  const read = ({ records }: Workspace): T =>
+    select(
+      records.children<AuditItem>('auditItem', auditId),
+      records.children<CorrectiveAction>('correctiveAction', auditId),
+    );
+  return useDerived(partsOf(auditId), read, inputs, options);
+}
 
 /** The actions of an audit, or of one of its items. */
 export const useActionsOf = (id: Id | undefined): readonly CorrectiveAction[] =>

@@ -10,7 +10,10 @@ import { auditName, itemName, shortened } from './labels';
 import { actionsOf, auditResource, itemResource, withProgress } from './resource';
 
 export interface RoundWrites {
-  /** Leaving non-compliant is refused while the item has actions, unless `withdrawActions` is set. */
+  /**
+   * Shows at once, and resolves when it is on disk.
+   * Leaving non-compliant is refused while the item has actions, unless `withdrawActions` is set.
+   */
   answer: (item: AuditItem, result: Result, options?: { withdrawActions?: boolean }) => Promise<AuditItem>;
   /** Stores the answers together. An item that no longer reads `from` is left alone. */
   answerAll: (items: readonly AuditItem[], from: Result, to: Result) => Promise<void>;
@@ -79,23 +82,26 @@ export function roundWritesOf(workspace: Workspace): RoundWrites {
     note,
 
     answer: (item, result, { withdrawActions = false } = {}) =>
-      together((batch) => {
-        const doomed = withdrawActions && result !== 'nonCompliant' ? actionsOf(workspace, item.id) : [];
-        for (const action of doomed) {
-          const label: Label = {
-            key: 'sync.changes.actionWithdrawn',
-            params: { action: shortened(action.description) },
-          };
-          batch.remove(actionResource, action, { label, rule: requireWithdrawable });
-        }
-        return edit(
-          batch,
-          tapped(batch, item),
-          { result },
-          'sync.changes.itemAnswered',
-          doomed.map(({ id }) => id),
-        );
-      }),
+      together(
+        (batch) => {
+          const doomed = withdrawActions && result !== 'nonCompliant' ? actionsOf(workspace, item.id) : [];
+          for (const action of doomed) {
+            const label: Label = {
+              key: 'sync.changes.actionWithdrawn',
+              params: { action: shortened(action.description) },
+            };
+            batch.remove(actionResource, action, { label, rule: requireWithdrawable });
+          }
+          return edit(
+            batch,
+            tapped(batch, item),
+            { result },
+            'sync.changes.itemAnswered',
+            doomed.map(({ id }) => id),
+          );
+        },
+        { preview: !withdrawActions },
+      ),
 
     answerAll: (items, from, to) =>
       together((batch) => {

@@ -1,7 +1,9 @@
-import { createContext, useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 import { useSelector } from 'react-redux';
 import type { AppState } from '../../redux';
 import type { Runtime, Workspace } from '../../sync';
+import { Derivation } from './derivation';
+import { Stage } from './stage';
 
 export interface Data {
   runtime: Runtime;
@@ -12,10 +14,7 @@ export interface Data {
 
 export const DataContext = createContext<Data | null>(null);
 
-/** False under a screen that is covered, which then neither redraws nor refetches until it shows again. */
-export const ShownContext = createContext(true);
-
-export const useIsShown = (): boolean => useContext(ShownContext);
+export const StageContext = createContext(new Stage(true));
 
 export const useAppState = useSelector.withTypes<AppState>();
 
@@ -37,27 +36,29 @@ export function useService<T>(make: (workspace: Workspace) => T): T {
   return useMemo(() => make(workspace), [make, workspace]);
 }
 
-/** `read(workspace)`, worked out again when one of `topics` moves or one of `inputs` changes. */
+export interface DerivedOptions {
+  /** Follows a moment after the change is painted, so that what costs much to draw does not hold up a tap. */
+  late?: boolean;
+}
+
+/**
+ * `read(workspace)`, worked out again when one of `topics` moves or one of `inputs` changes.
+ * Its caller redraws only if the result is another value, or an array with other members.
+ */
 export function useDerived<T>(
   topics: readonly string[],
   read: (workspace: Workspace) => T,
   inputs: unknown[] = [],
+  { late = false }: DerivedOptions = {},
 ): T {
   const workspace = useWorkspace();
-  const names = topics.join(' ');
-  const isShown = useIsShown();
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const stops = (isShown ? names.split(' ') : []).map((topic) =>
-        workspace.topics.subscribe(topic, listener),
-      );
-      return () => stops.forEach((stop) => stop());
-    },
-    [workspace, names, isShown],
+  const stage = useContext(StageContext);
+  const bound = (): T => read(workspace);
+  const derivation = useMemo(
+    () => new Derivation(workspace.topics, topics, stage, late, bound),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the topics and `inputs` stand for all that `read` uses
+    [workspace, stage, late, topics.join(' '), ...inputs],
   );
-  const revision = useSyncExternalStore(subscribe, () =>
-    topics.reduce((sum, topic) => sum + workspace.topics.revision(topic), 0),
-  );
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision and `inputs` stand for all that `read` uses
-  return useMemo(() => read(workspace), [workspace, names, revision, ...inputs]);
+  derivation.read = bound;
+  return useSyncExternalStore(derivation.subscribe, derivation.get);
 }

@@ -1,5 +1,6 @@
 import type { Department, Person } from '@hqms/domain/people';
-import { compareBy, type Id, type Stored } from '@hqms/domain/records';
+import type { Id, Stored } from '@hqms/domain/records';
+import { sortByName } from '../../locales/names';
 import type { Workspace } from '../../sync';
 import { useDerived } from './context';
 import { departmentResource, peopleResource, type Resource } from './resource';
@@ -17,7 +18,7 @@ const made = new WeakMap<Workspace, Map<string, [revision: number, directory: un
 
 /** Shared by all callers, since every row of a list may ask. The provider keeps the records fresh. */
 function useDirectory<T extends Stored & { active: boolean }>(
-  { entity, listing }: Resource<T, object>,
+  { entity }: Resource<T, object>,
   name: (record: T) => string,
 ): Directory<T> {
   return useDerived([entity], (workspace) => {
@@ -26,7 +27,7 @@ function useDirectory<T extends Stored & { active: boolean }>(
     const known = directories.get(entity);
     if (known?.[0] === revision) return known[1] as Directory<T>;
 
-    const all = workspace.records.all<T>(entity).sort(compareBy(listing.order({})));
+    const all = sortByName(workspace.records.all<T>(entity), name);
     const get = (id: Id | null | undefined): T | undefined => workspace.records.get<T>(entity, id ?? '');
     const nameOf = (id: Id | null | undefined): string => {
       const record = get(id);

@@ -2,7 +2,7 @@ import { compareBy, matchesSearch, type Id, type Page, type Stored } from '@hqms
 import type { Answer, ReadOptions, Workspace } from '../../sync';
 import type { Resource } from './resource';
 
-export function matcherOf<T extends Stored, F>(
+function matcherOf<T extends Stored, F>(
   workspace: Workspace,
   resource: Resource<T, F>,
   filter: F,
@@ -75,9 +75,11 @@ export function wholeRead<T extends Stored, F extends object>(
   resource: Resource<T, F>,
   filter: F,
 ): ReadOptions<Id[]> {
-  const matches = matcherOf(workspace, resource, filter);
   // People are never deleted, and only an administrator may read one alone.
-  const isExpected = resource.entity === 'user' ? undefined : (record: Stored) => matches(record as T);
+  const isExpected =
+    resource.entity === 'user'
+      ? undefined
+      : (record: Stored) => matcherOf(workspace, resource, filter)(record as T);
   return workspace.reads.whole(resource.entity, resource.path, filter, isExpected);
 }
 

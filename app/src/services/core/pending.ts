@@ -2,8 +2,8 @@ import type { Id } from '@hqms/domain/records';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { entriesOf, linkSlice, type LinkState, type QueueEntry } from '../../redux';
-import { queueTopic, STOPPAGES, withDependants, type Workspace } from '../../sync';
-import { useAppState, useDerived, useIsShown, useWorkspace } from './context';
+import { QUEUE, queueTopic, STOPPAGES, withDependants, type Workspace } from '../../sync';
+import { useAppState, useDerived, useWorkspace } from './context';
 
 export interface SyncStatus extends LinkState {
   /** Every change that has not reached the server, parked ones included. */
@@ -17,9 +17,12 @@ export function useLink(): Omit<SyncStatus, 'pending'> {
   return { ...link, parked: useAppState(({ queue }) => queue.parked) };
 }
 
+/** An answer that is still being written to disk is unsent, but not yet stored. */
+export const useQueueLength = (which: 'stored' | 'unsent'): number =>
+  useDerived([QUEUE], ({ outbox }) => outbox[which], [which]);
+
 export function useSyncStatus(): SyncStatus {
-  const isShown = useIsShown();
-  return { ...useLink(), pending: useAppState(({ queue }) => (isShown ? queue.count : 0)) };
+  return { ...useLink(), pending: useQueueLength('stored') };
 }
 
 export function usePendingChanges(): QueueEntry[] {
@@ -64,15 +67,22 @@ export interface RecordSync {
   parked: QueueEntry[];
 }
 
-export function useRecordSync(id: Id | undefined): RecordSync {
-  return useDerived([queueTopic(id ?? '')], ({ outbox }) => ({
-    waiting: outbox.countAbout(id ?? '') > 0,
-    parked: outbox.stopped.filter(
-      ({ state, target, parents }) =>
-        state === 'parked' && id !== undefined && [target.id, ...parents].includes(id),
-    ),
+const parkedAbout = ({ outbox }: Workspace, id: Id | undefined): QueueEntry[] =>
+  outbox.stopped.filter(
+    ({ state, target, parents }) =>
+      state === 'parked' && id !== undefined && [target.id, ...parents].includes(id),
+  );
+
+/** A new object whenever an entry for the record moves, and only then. */
+export const useRecordSync = (id: Id | undefined): RecordSync =>
+  useDerived([queueTopic(id ?? '')], (workspace) => ({
+    waiting: workspace.outbox.countAbout(id ?? '') > 0,
+    parked: parkedAbout(workspace, id),
   }));
-}
+
+/** Its `parked` alone, so that a change which is merely waiting does not redraw the caller. */
+export const useParked = (id: Id | undefined): QueueEntry[] =>
+  useDerived([queueTopic(id ?? '')], (workspace) => parkedAbout(workspace, id));
 
 /** A record's mark. Online, a change is gone in a moment, and marking it would only make its row flicker. */
 export function useRecordMark(id: Id | undefined): 'parked' | 'waiting' | null {

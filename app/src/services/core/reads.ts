@@ -1,13 +1,13 @@
 import { Refusal } from '@hqms/domain/errors';
 import type { Id, Stored } from '@hqms/domain/records';
-import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { hashKey } from '@tanstack/react-query';
 import { Failure, isRefusal, isUnreachable } from '../../api';
-import { childrenTopic, recordTopic } from '../../sync';
-import { useDerived, useIsShown, useWorkspace } from './context';
+import { childrenTopic, recordTopic, type ReadOptions } from '../../sync';
+import { useDerived, useWorkspace } from './context';
 import { composeCount, composeList, wholeRead } from './lists';
 import type { Kind, Resource } from './resource';
 import { useIsOnline, VIEWPOINT } from './session';
+import { useAnswer, useAnswerPages, type Watch } from './watch';
 
 export interface ReadState {
   /** There is nothing to show yet. */
@@ -37,10 +37,12 @@ export interface ListOptions {
 
 interface Query {
   error: Error | null;
-  isFetching: boolean;
-  isPending: boolean;
   refetch: () => Promise<unknown>;
 }
+
+/** Redraws its caller only when what `select` picks has changed. */
+const useOf = <D, T>(watch: Watch<D>, select: (watch: Watch<D>) => T, inputs: unknown[] = []): T =>
+  useDerived([watch.topic], () => select(watch), inputs);
 
 export function useReadState(query: Query, hasData: boolean, enabled: boolean): ReadState {
   const offline = !useIsOnline();
@@ -73,24 +75,28 @@ export function useRecord<T extends Stored>(
 ): Read<T> {
   const { reads } = useWorkspace();
   const enabled = Boolean(id);
-  const query = useQuery(
-    { ...reads.record(kind.entity, id ?? ''), enabled, subscribed: useIsShown() },
-    reads.queries,
-  );
   const held = useHeld(kind, id);
   const data = held && isWhole(held) ? held : undefined;
-  const state = useReadState(query, data !== undefined, enabled);
+  const hasData = data !== undefined;
+  const watch = useAnswer(reads.record(kind.entity, id ?? ''), enabled, () => hasData);
+  const [error, isSettled] = useOf(watch, (read) => [read.error, !hasData && read.isSettled] as const, [
+    hasData,
+  ]);
+  const state = useReadState({ error, refetch: watch.refetch }, hasData, enabled);
   // Read, and gone since: its removal is waiting, or its parent no longer lists it.
-  const isGone = state.loading && !query.isPending && !query.isFetching;
+  const isGone = state.loading && isSettled;
   return { ...state, data, ...(isGone && { loading: false, error: new Refusal('notFound') }) };
 }
 
-function useListState(query: Query & { data: unknown }, total: number, enabled: boolean): ReadState {
+function useListState<D>(watch: Watch<D>, total: number, enabled: boolean): ReadState {
   const offline = !useIsOnline();
-  const isDenied = isRefusal(query.error, 'forbidden');
+  const [error, isAnswered] = useOf(watch, (read) => [read.error, read.data !== undefined] as const);
   // Offline, what the device holds is the answer, even if that is nothing.
-  return useReadState(query, !isDenied && (query.data !== undefined || total > 0 || offline), enabled);
+  const hasData = !isRefusal(error, 'forbidden') && (isAnswered || total > 0 || offline);
+  return useReadState({ error, refetch: watch.refetch }, hasData, enabled);
 }
+
+const doNothing = (): void => undefined;
 
 /** A list, a page at a time, with waiting changes laid over it. */
 export function useList<T extends Stored, F extends object>(
@@ -103,37 +109,27 @@ export function useList<T extends Stored, F extends object>(
   const { enabled = true } = options;
   const q = options.q?.trim() || undefined;
   const params = { ...filter, q };
-  const query = useInfiniteQuery(
+  const watch = useAnswerPages(
     {
       queryKey: ['list', path, params],
-      queryFn: ({ pageParam }) =>
-        reads.fetchPage(entity, path, { ...params, cursor: pageParam || undefined }),
-      initialPageParam: '',
-      getNextPageParam: (page) => page.value.nextCursor,
-      enabled,
-      subscribed: useIsShown(),
+      fetchPage: (cursor) => reads.fetchPage(entity, path, { ...params, cursor }),
     },
-    reads.queries,
+    enabled,
   );
   const offline = !useIsOnline();
-  const pages = query.data?.pages;
   const items = useDerived(
-    [entity, VIEWPOINT],
-    (workspace) => (enabled ? composeList(workspace, resource, filter, { q, pages, offline }) : []),
-    [hashKey([params]), pages, offline, enabled],
+    [watch.topic, entity, VIEWPOINT],
+    (workspace) =>
+      enabled ? composeList(workspace, resource, filter, { q, pages: watch.data?.pages, offline }) : [],
+    [offline, enabled],
   );
-  const { fetchNextPage, isFetchingNextPage } = query;
-  const hasMore = query.hasNextPage && !offline;
-  const loadMore = useCallback(() => {
-    if (hasMore && !isFetchingNextPage) void fetchNextPage();
-  }, [hasMore, isFetchingNextPage, fetchNextPage]);
-  return {
-    ...useListState(query, items.length, enabled),
-    items,
-    hasMore,
-    loadingMore: isFetchingNextPage,
-    loadMore,
-  };
+  const [hasNext, loadingMore] = useOf(
+    watch,
+    ({ data, isLoadingMore }) => [Boolean(data?.pages.at(-1)?.value.nextCursor), isLoadingMore] as const,
+  );
+  const hasMore = hasNext && !offline;
+  const loadMore = hasMore ? watch.loadMore : doNothing;
+  return { ...useListState(watch, items.length, enabled), items, hasMore, loadingMore, loadMore };
 }
 
 /** A whole list at once, for pick-lists and a record's children. */
@@ -143,45 +139,55 @@ export function useAll<T extends Stored, F extends object>(
   { enabled = true }: Pick<ListOptions, 'enabled'> = {},
 ): ReadState & { items: T[] } {
   const workspace = useWorkspace();
-  const query = useQuery(
-    { ...wholeRead(workspace, resource, filter), enabled, subscribed: useIsShown() },
-    workspace.reads.queries,
-  );
-  const answer = query.data;
+  const watch = useAnswer(wholeRead(workspace, resource, filter), enabled);
   const items = useDerived(
-    [resource.entity, VIEWPOINT],
+    [watch.topic, resource.entity, VIEWPOINT],
     () => {
+      const answer = watch.data;
       const pages = answer && [{ ...answer, value: { items: answer.value, nextCursor: null } }];
       return enabled ? composeList(workspace, resource, filter, { pages, offline: false }) : [];
     },
-    [hashKey([filter]), answer, enabled],
+    [enabled],
   );
-  return { ...useListState(query, items.length, enabled), items };
+  return { ...useListState(watch, items.length, enabled), items };
+}
+
+/** A list's length as `pick` finds it in the answer to `read`, with waiting changes included. */
+export function useCountIn<Reply, T extends Stored, F extends object>(
+  read: ReadOptions<Reply>,
+  pick: (reply: Reply) => number,
+  resource: Resource<T, F>,
+  filter: NoInfer<F>,
+  { q, enabled = true }: ListOptions = {},
+): number | undefined {
+  const watch = useAnswer(read, enabled);
+  const isOnline = useIsOnline();
+  return useDerived(
+    [watch.topic, resource.entity, VIEWPOINT],
+    (workspace) => {
+      const answer = watch.data && { ...watch.data, value: { count: pick(watch.data.value) } };
+      const isKnown = enabled && (!isOnline || answer !== undefined);
+      return isKnown ? composeCount(workspace, resource, filter, { q, answer }) : undefined;
+    },
+    [hashKey([filter]), isOnline, enabled],
+  );
 }
 
 /** The length of that list, waiting changes included. Undefined until it is known. */
 export function useCount<T extends Stored, F extends object>(
   resource: Resource<T, F>,
   filter: NoInfer<F>,
-  options: ListOptions = {},
+  { enabled, ...options }: ListOptions = {},
 ): number | undefined {
-  const { reads } = useWorkspace();
-  const { enabled = true } = options;
   const q = options.q?.trim() || undefined;
-  const read = reads.of<{ count: number }>(`${resource.path}/count`, { ...filter, q });
-  const answer = useQuery({ ...read, enabled, subscribed: useIsShown() }, reads.queries).data;
-  const isKnown = (!useIsOnline() || answer !== undefined) && enabled;
-  return useDerived(
-    [resource.entity, VIEWPOINT],
-    (workspace) => (isKnown ? composeCount(workspace, resource, filter, { q, answer }) : undefined),
-    [hashKey(read.queryKey), answer, isKnown],
-  );
+  const read = useWorkspace().reads.of<{ count: number }>(`${resource.path}/count`, { ...filter, q });
+  return useCountIn(read, ({ count }) => count, resource, filter, { q, enabled });
 }
 
 /** Any other GET, cached for offline use. It shows the server's figures, without the queue. */
 export function useGet<T>(path: string, params: object = {}, { enabled = true } = {}): Read<T> {
-  const { reads } = useWorkspace();
-  const query = useQuery({ ...reads.of<T>(path, params), enabled, subscribed: useIsShown() }, reads.queries);
-  const data = isRefusal(query.error, 'forbidden', 'notFound') ? undefined : query.data?.value;
-  return { ...useReadState(query, data !== undefined, enabled), data };
+  const watch = useAnswer(useWorkspace().reads.of<T>(path, params), enabled);
+  const [error, value] = useOf(watch, (read) => [read.error, read.data?.value] as const);
+  const data = isRefusal(error, 'forbidden', 'notFound') ? undefined : value;
+  return { ...useReadState({ error, refetch: watch.refetch }, data !== undefined, enabled), data };
 }

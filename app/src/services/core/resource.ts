@@ -1,6 +1,6 @@
 import { ENTITY_PATHS, type Entity } from '@hqms/domain/entities';
 import { departmentListing, peopleListing } from '@hqms/domain/people';
-import type { Department, DepartmentFilter, Organisation, PeopleFilter, Person } from '@hqms/domain/people';
+import type { Department, DepartmentFilter, PeopleFilter, Person } from '@hqms/domain/people';
 import type { Listing, Stored } from '@hqms/domain/records';
 import type { Workspace } from '../../sync';
 
@@ -28,7 +28,6 @@ export function defineResource<T extends Stored, Filter extends object>(
   return { entity, listing, path };
 }
 
-export const organisationKind = defineKind<Organisation>('organisation');
 export const departmentResource = defineResource<Department, DepartmentFilter>(
   'department',
   departmentListing,

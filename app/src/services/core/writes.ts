@@ -3,7 +3,7 @@ import { changedFields, type Id, type Occasion, type Stored } from '@hqms/domain
 import type { ParseKeys } from 'i18next';
 import { Failure } from '../../api';
 import type { Change, Effect, Values } from '../../redux';
-import { parentsOf, pathOf, type Workspace } from '../../sync';
+import { parentsOf, pathOf, type Workspace, type WriteOptions } from '../../sync';
 import type { Kind } from './resource';
 
 /** A change in words, as the list of pending changes shows it. */
@@ -181,12 +181,12 @@ export interface Writes {
   ) => Promise<T>;
   verb: <T extends Stored>(kind: Kind<T>, seen: Seen, verb: string, write: VerbWrite<T>) => Promise<T>;
   remove: <T extends Stored>(kind: Kind<T>, seen: Seen, write: RemoveWrite<T>) => Promise<void>;
-  together: <R>(describe: (batch: Batch) => R) => Promise<R>;
+  together: <R>(describe: (batch: Batch) => R, options?: WriteOptions) => Promise<R>;
 }
 
 export function writesOf(workspace: Workspace): Writes {
-  const together: Writes['together'] = (describe) =>
-    workspace.write((changes, occasion) => describe(new Batch(workspace, changes, occasion)));
+  const together: Writes['together'] = (describe, options) =>
+    workspace.write((changes, occasion) => describe(new Batch(workspace, changes, occasion)), options);
   return {
     together,
     create: (kind, write) => together((batch) => batch.create(kind, write)),

@@ -1,6 +1,5 @@
 import { answeredIn, isLate, totalOf, type Audit } from '@hqms/domain/audits';
 import { addDays } from '@hqms/domain/calendar';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordMark, Row, useFormat, type IconName, type PillProps } from '../../../components';
@@ -19,8 +18,7 @@ export function AuditWorkRow({ audit }: AuditWorkRowProps): ReactElement {
   const departments = useDepartments();
   const today = useToday();
   const isRunning = audit.status === 'inProgress';
-  // The round opens on top of this row, which would otherwise redraw unseen with every answer.
-  const { tally } = useAudit(useIsFocused() && isRunning ? audit.id : undefined).data ?? audit;
+  const { tally } = useAudit(isRunning ? audit.id : undefined).data ?? audit;
 
   function when(): string {
     if (audit.scheduledDate === today) return t('common.today');

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { FormDialog, PickerField, TextField, useForm } from '../../../components';
 import { useAuditWrites } from '../../../services/audits';
 import { useRound } from '../state/context';
-import { useProgress, useSectionName } from '../state/progress';
+import { useSections, useSectionName } from '../state/progress';
 
 export function AddFindingDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { controller } = useRound();
   const { auditId, view } = controller;
   const writes = useAuditWrites();
-  const named = [...useProgress(auditId).sections.keys()].filter((section) => section !== null);
+  const named = useSections().filter((section) => section !== null);
   const nameOf = useSectionName(named.length + 1);
   const form = useForm({
     schema: newFindingSchema,

@@ -32,7 +32,7 @@ export function CompleteDialog({ audit, onClose }: CompleteDialogProps): ReactEl
   const navigation = useAppNavigation();
   const writes = useAuditWrites();
   const { previous } = useRound();
-  const { tally } = useProgress(audit.id);
+  const tally = useProgress((progress) => progress.tally);
   const actions = useActionsOf(audit.id);
   const [seen] = useState(audit);
   const score = scoreOf(tally);

@@ -1,46 +1,52 @@
-import { completionBlockers } from '@hqms/domain/audits';
-import { memo, type ReactElement } from 'react';
+import type { CorrectiveAction } from '@hqms/domain/actions';
+import { completionBlockers, type AuditItem } from '@hqms/domain/audits';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Dock, IconButton, useFloatingGap } from '../../../components';
-import { itemResource, useActionsOf } from '../../../services/audits';
-import { useHeldChildren } from '../../../services/core';
+import { useOfParts } from '../../../services/audits';
 import { size, useLayout } from '../../../theme';
 import { useRound, useView } from '../state/context';
+import { LATE } from '../state/progress';
+
+type Blockers = [pending: number, withoutAction: number];
+
+function countBlockers(items: readonly AuditItem[], actions: readonly CorrectiveAction[]): Blockers {
+  const { pending, withoutAction } = completionBlockers(items, actions);
+  return [pending.length, withoutAction.length];
+}
 
 /** Apart from the screen's own dock, so that its count does not redraw the whole screen. */
 export function RoundDock(): ReactElement {
-  const { t } = useTranslation();
   const { auditId } = useRound().controller;
   const { isPhone } = useLayout();
   const bottom = useFloatingGap();
   const wasRefused = useView((view) => view.showsBlockers);
-  const { pending, withoutAction } = completionBlockers(
-    useHeldChildren(itemResource, auditId),
-    useActionsOf(auditId),
-  );
-  const reasons = [
-    pending.length > 0 && t('round.finish.pending', { count: pending.length }),
-    withoutAction.length > 0 && t('round.finish.withoutAction', { count: withoutAction.length }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-
-  function note(): string | null {
-    if (reasons !== '' && wasRefused) return t('round.finish.blocked', { reasons });
-    return isPhone ? null : reasons || t('round.finish.ready');
-  }
-
+  const hasPending = useOfParts(auditId, (...parts) => countBlockers(...parts).some(Boolean), [], LATE);
+  const hasNote = !isPhone || (wasRefused && hasPending);
   return (
     <View style={[styles.dock, { bottom }]}>
-      <Dock note={note()}>
-        <Buttons hasPending={reasons !== ''} />
+      <Dock note={hasNote && <Note wasRefused={wasRefused} />}>
+        <Buttons hasPending={hasPending} />
       </Dock>
     </View>
   );
 }
 
-const Buttons = memo(function Buttons({ hasPending }: { hasPending: boolean }): ReactElement {
+function Note({ wasRefused }: { wasRefused: boolean }): string {
+  const { t } = useTranslation();
+  const [pending, withoutAction] = useOfParts(useRound().controller.auditId, countBlockers);
+  const reasons = [
+    pending > 0 && t('round.finish.pending', { count: pending }),
+    withoutAction > 0 && t('round.finish.withoutAction', { count: withoutAction }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  if (reasons === '') return t('round.finish.ready');
+  return wasRefused ? t('round.finish.blocked', { reasons }) : reasons;
+}
+
+function Buttons({ hasPending }: { hasPending: boolean }): ReactElement {
   const { t } = useTranslation();
   const { controller } = useRound();
   const canUndo = useView((view) => view.steps.length > 0);
@@ -67,7 +73,7 @@ const Buttons = memo(function Buttons({ hasPending }: { hasPending: boolean }): 
       />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   dock: { position: 'absolute', left: 0, right: 0 },

@@ -1,9 +1,9 @@
 import type { Id } from '@hqms/domain/records';
-import { memo, useCallback, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName, Pressable, Text } from '../../../components';
-import { useAuditItem } from '../../../services/audits';
+import { Icon, type IconName, Pressable, RowText } from '../../../components';
+import { useOfItem } from '../../../services/audits';
 import { colors, radius, size, tones } from '../../../theme';
 import { useRound } from '../state/context';
 import { ResultPill } from './ResultPill';
@@ -15,70 +15,59 @@ const ICONS: Record<Answer, IconName> = { compliant: 'tick', nonCompliant: 'cros
 
 interface AnswersProps {
   id: Id;
+  question: string;
   isTabStop: boolean;
 }
 
 /** Each answer keeps its width when chosen, so that nothing moves under a finger. */
-export function Answers({ id, isTabStop }: AnswersProps): ReactElement | null {
-  const { controller, isLive, isRoomy } = useRound();
-  const item = useAuditItem(id);
-  // A tap is about the item as it is drawn. The ref spares the other two buttons a redraw.
-  const drawn = useRef(item);
-  drawn.current = item;
-  const onAnswer = useCallback(
-    (answer: Answer) =>
-      void (drawn.current && controller.answer(drawn.current, answer).catch(controller.report)),
-    [controller],
-  );
-  if (!item) return null;
-  if (!isLive) {
-    return (
-      <View style={styles.answers}>
-        <ResultPill result={item.result} />
-      </View>
-    );
-  }
+export function Answers({ id, question, isTabStop }: AnswersProps): ReactElement {
+  const { t } = useTranslation();
+  const { isLive, isRoomy } = useRound();
+  if (!isLive) return <GivenAnswer id={id} />;
   return (
-    <View role="radiogroup" aria-label={item.question} style={[styles.answers, isRoomy && styles.beside]}>
+    <View role="radiogroup" aria-label={question} style={[styles.answers, isRoomy && styles.beside]}>
       {ANSWERS.map((answer) => (
-        <AnswerButton
-          key={answer}
-          answer={answer}
-          isChosen={answer === item.result}
-          isTabStop={isTabStop}
-          onAnswer={onAnswer}
-        />
+        <AnswerButton key={answer} {...{ id, answer, isTabStop }} label={t(`round.results.${answer}`)} />
       ))}
     </View>
   );
 }
 
-interface AnswerButtonProps {
-  isTabStop: boolean;
-  onAnswer: (answer: Answer) => void;
-  answer: Answer;
-  isChosen: boolean;
+function GivenAnswer({ id }: { id: Id }): ReactElement {
+  const result = useOfItem(id, (item) => item.result);
+  return <View style={styles.answers}>{result && <ResultPill result={result} />}</View>;
 }
 
-const AnswerButton = memo(function AnswerButton(props: AnswerButtonProps): ReactElement {
-  const { answer, isChosen, isTabStop, onAnswer } = props;
-  const label = useTranslation().t(`round.results.${answer}`);
+interface AnswerButtonProps {
+  id: Id;
+  answer: Answer;
+  label: string;
+  isTabStop: boolean;
+}
+
+function AnswerButton({ id, answer, label, isTabStop }: AnswerButtonProps): ReactElement {
+  const { controller } = useRound();
+  const isChosen = useOfItem(id, (item) => item.result === answer, [answer]) ?? false;
+  function choose(): void {
+    const item = controller.item(id);
+    if (item) controller.answer(item, answer).catch(controller.report);
+  }
   return (
     <Pressable
       role="radio"
       aria-label={label}
       aria-checked={isChosen}
       tabIndex={isTabStop ? 0 : -1}
-      onPress={() => onAnswer(answer)}
+      onPress={choose}
       style={[styles.answer, widths[answer], isChosen && fills[answer]]}
     >
       {isChosen && <Icon name={ICONS[answer]} size={18} color={colors.onPrimary} filled />}
-      <Text variant="label" centred style={[styles.label, isChosen && styles.chosen]}>
+      <RowText variant="label" centred style={[styles.label, isChosen && styles.chosen]}>
         {label}
-      </Text>
+      </RowText>
     </Pressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   answers: { flexDirection: 'row', gap: 6 },

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, useFloatingGap } from '../../../components';
 import { TypingScrollView } from '../../../device/keyboard';
-import { itemResource } from '../../../services/audits';
-import { useHeldChildren } from '../../../services/core';
+import { useOfParts } from '../../../services/audits';
 import { useRound, useView } from '../state/context';
 import { linesOf, type Line } from '../state/outline';
 import type { ViewState } from '../state/view';
@@ -25,11 +24,12 @@ const drawLine: ListRenderItem<Line> = ({ item }) =>
   item.kind === 'item' ? <ItemRow id={item.key} /> : <SectionHeading section={item.section} />;
 
 export function Checklist(): ReactElement {
-  const items = useHeldChildren(itemResource, useRound().controller.auditId);
-  const only = useView((view) => view.only);
+  const { controller } = useRound();
   // Items only ever join or leave at the end, and an answer moves none of them.
-  // eslint-disable-next-line react-hooks/exhaustive-deps
-  const lines = useMemo(() => linesOf(items, only), [items.length, items.at(-1)?.id, only]);
+  const extent = useOfParts(controller.auditId, (items) => [items.length, items.at(-1)?.id]);
+  const only = useView((view) => view.only);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `extent` stands for the items
+  const lines = useMemo(() => linesOf(controller.items(), only), [extent, only]);
   return <Lines lines={lines} only={only} />;
 }
 

@@ -1,14 +1,15 @@
 import type { Result } from '@hqms/domain/audits';
 import type { Id } from '@hqms/domain/records';
-import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OnCardContext, Text } from '../../../components';
+import { OnCardContext, RowText } from '../../../components';
 import { ParkedNotice } from '../../../components/sync/ParkedNotice';
-import { useActionsOf, useAuditItem } from '../../../services/audits';
+import { useActionsOf, useAuditItem, useOfItem } from '../../../services/audits';
 import { colors, radius, space, tones } from '../../../theme';
 import { ItemDetails } from '../finding/ItemDetails';
 import { useRound, useView } from '../state/context';
+import { LATE } from '../state/progress';
 import { Answers } from './Answers';
 import { DetailsToggle } from './DetailsToggle';
 import { Question, type QuestionProps } from './Question';
@@ -16,7 +17,8 @@ import { Remarks } from './Remarks';
 
 /** The list reuses rows, so a row keeps no state of its own. */
 export const ItemRow = memo(function ItemRow({ id }: { id: Id }): ReactElement | null {
-  const item = useAuditItem(id);
+  // A finding opens, and an outline clears, just after the answer is painted.
+  const item = useOfItem(id, (whole) => whole, [], LATE);
   const hasAction = useActionsOf(id).length > 0;
   const showsBlockers = useView((view) => view.showsBlockers);
   const isOpen = useView((view) => view.opened[id]) ?? item?.result === 'nonCompliant';
@@ -58,7 +60,7 @@ const Card = memo(function Card({ id, isOpen, blocker, ...wording }: CardProps):
     if (focusRequest && !controller.view.state.dialog) card.current?.focus();
   }, [focusRequest, controller]);
 
-  const answers = <Answers id={id} isTabStop={isTabStop} />;
+  const answers = <Answers id={id} question={wording.question} isTabStop={isTabStop} />;
   return (
     <View
       ref={card}
@@ -80,24 +82,20 @@ const Card = memo(function Card({ id, isOpen, blocker, ...wording }: CardProps):
         </View>
         {!isRoomy && answers}
         <ParkedNotice id={id} />
-        <Details id={id} isOpen={isOpen} />
+        {isOpen ? <Details key={id} id={id} /> : <Remarks id={id} />}
       </OnCardContext>
       {blocker !== null && (
-        <Text variant="small" style={styles.flag}>
+        <RowText variant="small" style={styles.flag}>
           {t(`round.item.${blocker}`)}
-        </Text>
+        </RowText>
       )}
     </View>
   );
 });
 
-/** Opens just after the answer is painted. A reused row, which was shut for another item, opens at once. */
-function Details({ id, isOpen }: Pick<CardProps, 'id' | 'isOpen'>): ReactElement | null {
+function Details({ id }: { id: Id }): ReactElement | null {
   const item = useAuditItem(id);
-  const shutFor = useDeferredValue(isOpen ? null : id);
-  if (!item) return null;
-  if (isOpen && shutFor !== id) return <ItemDetails key={id} item={item} />;
-  return item.note !== '' || item.photoIds.length > 0 ? <Remarks item={item} /> : null;
+  return item ? <ItemDetails item={item} /> : null;
 }
 
 const BORDER = 2;

@@ -2,7 +2,7 @@ import type { AuditItem } from '@hqms/domain/audits';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Inline, Pill, Text } from '../../../components';
+import { Inline, Pill, RowText } from '../../../components';
 import { space } from '../../../theme';
 import { useRound } from '../state/context';
 
@@ -17,7 +17,7 @@ export const Question = memo(function Question(item: QuestionProps): ReactElemen
   const { standardCode, previous } = useRound();
   const source = item.addedInRound
     ? t('round.item.added')
-    : item.clauseRef && `${standardCode} ${item.clauseRef}`;
+    : item.clauseRef && `${standardCode} § ${item.clauseRef}`;
   const hint = [source, item.guidance].filter(Boolean).join(' · ');
 
   const failures = previous?.failures[item.questionId] ?? 0;
@@ -25,12 +25,12 @@ export const Question = memo(function Question(item: QuestionProps): ReactElemen
     failures > 1 ? t('round.item.failedRunning', { count: failures }) : t('round.item.failedLast');
   return (
     <View style={styles.question}>
-      <Text variant="strong">{item.question}</Text>
+      <RowText variant="strong">{item.question}</RowText>
       <Inline wrap style={styles.marks}>
         {hint !== '' && (
-          <Text variant="caption" numberOfLines={2} style={styles.shrinks}>
+          <RowText variant="caption" numberOfLines={2} style={styles.shrinks}>
             {hint}
-          </Text>
+          </RowText>
         )}
         {failures > 0 && (
           <Pill

@@ -1,27 +1,21 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, Inline, SectionLabel, toast } from '../../../components';
 import { size, space } from '../../../theme';
 import { useRound } from '../state/context';
 import type { Section } from '../state/outline';
-import { useProgress, useSectionName } from '../state/progress';
-
-export function SectionHeading({ section }: { section: Section }): ReactElement {
-  const { sections } = useProgress(useRound().controller.auditId);
-  const name = useSectionName(sections.size)(section);
-  return <Heading section={section} name={name} hasPending={Boolean(sections.get(section)?.pending)} />;
-}
-
-interface HeadingProps {
-  section: Section;
-  name: string;
-  hasPending: boolean;
-}
+import { LATE, useProgress, useSectionName } from '../state/progress';
 
 /** There is no such button for Compliant: it would record checks that nobody made. */
-const Heading = memo(function Heading({ section, name, hasPending }: HeadingProps): ReactElement {
+export function SectionHeading({ section }: { section: Section }): ReactElement {
   const { t } = useTranslation();
+  const [count, hasPending] = useProgress(
+    ({ sections }) => [sections.size, Boolean(sections.get(section)?.pending)] as const,
+    [section],
+    LATE,
+  );
+  const name = useSectionName(count)(section);
   const { controller, isLive } = useRound();
   const markRest = (): void =>
     void controller
@@ -42,7 +36,7 @@ const Heading = memo(function Heading({ section, name, hasPending }: HeadingProp
       )}
     </Inline>
   );
-});
+}
 
 const styles = StyleSheet.create({
   heading: { minHeight: size.touch, marginBottom: 10, paddingLeft: space.xs },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Inline, Stack, SectionLabel, Text } from '../../../components';
+import { Inline, Stack, SectionLabel, RowText } from '../../../components';
 import { space } from '../../../theme';
 
 const HINTS = [
@@ -22,10 +22,10 @@ export function KeyHints(): ReactElement {
       <SectionLabel>{t('round.keys.title')}</SectionLabel>
       {HINTS.map(([keys, meaning]) => (
         <Inline key={keys}>
-          <Text variant="small" style={styles.keys}>
+          <RowText variant="small" style={styles.keys}>
             {keys}
-          </Text>
-          <Text variant="caption">{t(meaning)}</Text>
+          </RowText>
+          <RowText variant="caption">{t(meaning)}</RowText>
         </Inline>
       ))}
     </Stack>

@@ -1,4 +1,4 @@
-import { answeredIn, scoreOf, totalOf } from '@hqms/domain/audits';
+import { scoreOf } from '@hqms/domain/audits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,12 +9,12 @@ import {
   PickerChip,
   ProgressBar,
   Stack,
-  Text,
+  RowText,
   useFormat,
 } from '../../../components';
 import { scoreTone, space, useLayout } from '../../../theme';
 import { useRound, useView } from '../state/context';
-import { useProgress, useSectionName } from '../state/progress';
+import { countsIn, fractionOf, LATE, useProgress, useSectionName } from '../state/progress';
 import { PendingOnly } from './PendingOnly';
 
 /** Stands in for the rail where there is no room beside the checklist. */
@@ -45,36 +45,48 @@ export function ProgressStrip(): ReactElement {
 }
 
 function Figures(): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { controller, isScored } = useRound();
-  const { tally } = useProgress(controller.auditId);
-  const [answered, total, score] = [answeredIn(tally), totalOf(tally), scoreOf(tally)];
+  const [answered, total] = useProgress(({ tally }) => countsIn(tally), [], LATE);
   return (
     <Stack gap={space.xs}>
       <Inline spread>
-        <Text variant="label">{t('round.progress.answeredOf', { answered, total })}</Text>
-        {score !== null && (
-          <Text variant="label" tone={scoreTone(score)}>
-            {isScored ? format.score(score) : t('round.progress.scoreSoFar', { score: format.score(score) })}
-          </Text>
-        )}
+        <RowText variant="label">
+          <Answered />
+        </RowText>
+        <Score />
       </Inline>
       <ProgressBar value={answered / total} tone="progress" />
     </Stack>
   );
 }
 
+function Answered(): string {
+  const [answered, total] = useProgress(({ tally }) => countsIn(tally));
+  return useTranslation().t('round.progress.answeredOf', { answered, total });
+}
+
+function Score(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isScored } = useRound();
+  const score = useProgress(({ tally }) => scoreOf(tally));
+  if (score === null) return null;
+  return (
+    <RowText variant="label" tone={scoreTone(score)}>
+      {isScored ? format.score(score) : t('round.progress.scoreSoFar', { score: format.score(score) })}
+    </RowText>
+  );
+}
+
 function SectionPicker(): ReactElement | null {
   const { t } = useTranslation();
   const { controller } = useRound();
-  const { sections } = useProgress(controller.auditId);
+  const sections = useProgress((progress) => progress.sections, [], LATE);
   const nameOf = useSectionName(sections.size);
   const current = useView((view) => view.section);
   if (sections.size < 2) return null;
   const options = Array.from(sections, ([section, tally]) => ({
     value: section,
-    label: `${nameOf(section)} ${answeredIn(tally)}/${totalOf(tally)}`,
+    label: `${nameOf(section)} ${fractionOf(tally)}`,
   }));
   return (
     <PickerChip

@@ -1,19 +1,17 @@
-import { answeredIn, scoreOf, totalOf } from '@hqms/domain/audits';
+import { scoreOf } from '@hqms/domain/audits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { Button, Card, Ring, useBottomClearance, useFormat } from '../../../components';
 import { hasShortcuts } from '../../../device/shortcuts';
 import { scoreTone, space } from '../../../theme';
 import { useRound } from '../state/context';
-import { useProgress } from '../state/progress';
+import { countsIn, fractionOf, LATE, useProgress } from '../state/progress';
 import { KeyHints } from './KeyHints';
 import { SectionRail } from './SectionRail';
 
 export const RAIL_WIDTH = 264;
 const RING_SIZE = 112;
-const ARC_LAG_MS = 80;
 
 /** The column beside the checklist on a wide screen. */
 export function Rail(): ReactElement {
@@ -39,32 +37,44 @@ export function Rail(): ReactElement {
   );
 }
 
+/** The figures change with the tap. The arcs cost more to draw, and follow a moment later. */
 function Rings(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { controller, isScored } = useRound();
-  const { tally } = useProgress(controller.auditId);
-  const score = scoreOf(tally);
-  // The figures change with the tap. The arcs cost more to draw, and follow a moment later.
-  const [drawn] = useDebounce(tally, ARC_LAG_MS);
+  const { isScored } = useRound();
+  const drawn = useProgress(({ tally }) => tally, [], LATE);
+  const [answered, total] = countsIn(drawn);
+  const score = scoreOf(drawn);
   return (
     <>
       <Ring
-        value={answeredIn(drawn) / totalOf(drawn)}
-        label={`${answeredIn(tally)}/${totalOf(tally)}`}
+        value={answered / total}
+        label={fractionOf(drawn)}
         caption={t('round.progress.answered')}
         tone="progress"
         size={RING_SIZE}
-      />
+      >
+        <Answered />
+      </Ring>
       <Ring
-        value={(scoreOf(drawn) ?? 0) / 100}
+        value={(score ?? 0) / 100}
         label={format.score(score)}
         caption={t(isScored ? 'round.progress.score' : 'round.progress.soFar')}
-        tone={scoreTone(scoreOf(drawn))}
+        tone={scoreTone(score)}
         size={RING_SIZE}
-      />
+      >
+        <Score format={format.score} />
+      </Ring>
     </>
   );
+}
+
+function Answered(): string {
+  return useProgress(({ tally }) => fractionOf(tally));
+}
+
+function Score({ format }: { format: (score: number | null) => string }): string {
+  return format(useProgress(({ tally }) => scoreOf(tally)));
 }
 
 const styles = StyleSheet.create({

@@ -1,29 +1,26 @@
-import { answeredIn, totalOf } from '@hqms/domain/audits';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Pressable, Inline, Text, ProgressBar } from '../../../components';
+import { Card, Pressable, Inline, RowText, ProgressBar } from '../../../components';
 import { colors, radius, size, space } from '../../../theme';
 import { useRound, useView } from '../state/context';
 import type { Section } from '../state/outline';
-import { useProgress, useSectionName } from '../state/progress';
+import { countsIn, fractionOf, LATE, useProgress, useSectionName, useSections } from '../state/progress';
 
 /** Each section's progress. A tap goes to it. */
 export function SectionRail(): ReactElement | null {
   const { t } = useTranslation();
-  const { sections } = useProgress(useRound().controller.auditId);
-  const nameOf = useSectionName(sections.size);
+  const sections = useSections();
+  const nameOf = useSectionName(sections.length);
   const current = useView((view) => view.section);
-  if (sections.size < 2) return null;
+  if (sections.length < 2) return null;
   return (
     <Card role="navigation" aria-label={t('round.progress.sections')} gap={2} style={styles.card}>
-      {Array.from(sections, ([section, tally]) => (
+      {sections.map((section) => (
         <SectionButton
           key={section ?? ''}
           section={section}
           name={nameOf(section)}
-          answered={answeredIn(tally)}
-          total={totalOf(tally)}
           isCurrent={section === current}
         />
       ))}
@@ -34,15 +31,14 @@ export function SectionRail(): ReactElement | null {
 interface SectionButtonProps {
   section: Section;
   name: string;
-  answered: number;
-  total: number;
   isCurrent: boolean;
 }
 
 const SectionButton = memo(function SectionButton(props: SectionButtonProps): ReactElement {
-  const { section, name, answered, total, isCurrent } = props;
+  const { section, name, isCurrent } = props;
   const { t } = useTranslation();
   const { controller } = useRound();
+  const [answered, total] = useProgress(({ sections }) => countsIn(sections.get(section)), [section], LATE);
   return (
     <Pressable
       aria-label={t('round.progress.sectionName', { section: name, answered, total })}
@@ -50,15 +46,21 @@ const SectionButton = memo(function SectionButton(props: SectionButtonProps): Re
       style={[styles.section, isCurrent && styles.current]}
     >
       <Inline spread>
-        <Text variant="label" color={colors.text} numberOfLines={2} style={styles.name}>
+        <RowText variant="label" color={colors.text} numberOfLines={2} style={styles.name}>
           {name}
-        </Text>
-        <Text variant="caption">{`${answered}/${total}`}</Text>
+        </RowText>
+        <RowText variant="caption">
+          <Count section={section} />
+        </RowText>
       </Inline>
       <ProgressBar value={answered / total} tone={answered === total ? 'good' : 'accent'} />
     </Pressable>
   );
 });
+
+function Count({ section }: { section: Section }): string {
+  return useProgress(({ sections }) => fractionOf(sections.get(section)), [section]);
+}
 
 const styles = StyleSheet.create({
   card: { padding: space.sm },

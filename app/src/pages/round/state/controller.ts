@@ -135,6 +135,8 @@ export class RoundController {
     withdrawActions: boolean,
     isUndo: boolean,
   ): Promise<boolean> {
+    if (result === 'nonCompliant' && this.view.state.opened[item.id] === false)
+      this.view.setOpened(item.id, undefined);
     try {
       await this.writes.answer(item, result, { withdrawActions });
     } catch (error) {
@@ -142,7 +144,6 @@ export class RoundController {
       this.view.set({ dialog: { kind: 'withdraw', itemId: item.id, result, isUndo } });
       return false;
     }
-    if (result === 'nonCompliant') this.view.setOpened(item.id, undefined);
     return true;
   }
 }

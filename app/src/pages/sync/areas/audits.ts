@@ -10,7 +10,7 @@ export const auditsSync: AreaSync = {
     fields: {
       status: {
         label: 'sync.fields.status',
-        value: (value, t) => t(`sync.auditStatuses.${value as AuditStatus}`),
+        value: (value, t) => t(`audits.status.${value as AuditStatus}`),
       },
     },
     edit: ({ kind, target: { id } }, navigation) =>
@@ -24,8 +24,8 @@ export const auditsSync: AreaSync = {
 
   auditItem: {
     fields: {
-      result: { label: 'sync.fields.result', value: (value, t) => t(`sync.results.${value as Result}`) },
-      grade: { label: 'sync.fields.grade', value: (value, t) => t(`sync.grades.${value as Grade}`) },
+      result: { label: 'sync.fields.result', value: (value, t) => t(`round.results.${value as Result}`) },
+      grade: { label: 'sync.fields.grade', value: (value, t) => t(`round.grades.${value as Grade}`) },
     },
     edit: ({ target, parents: [id = ''] }, navigation) =>
       navigation.navigate('Round', { id, itemId: target.id }),
@@ -40,7 +40,7 @@ export const auditsSync: AreaSync = {
     fields: {
       status: {
         label: 'sync.fields.status',
-        value: (value, t) => t(`sync.actionStatuses.${value as ActionStatus}`),
+        value: (value, t) => t(`actions.statuses.${value as ActionStatus}`),
       },
     },
     edit: ({ kind, target: { id } }, navigation) =>

@@ -45,6 +45,7 @@ export const maintenanceSync: AreaSync = {
       },
     },
     edit({ kind, path, target: { id } }, navigation) {
+      if (kind === 'create') return navigation.navigate('RepairRequest', { id });
       const completes = path.endsWith('/complete');
       if (kind === 'edit' || completes) navigation.navigate('WorkLog', { id, completes });
       else navigation.navigate('WorkOrder', { id });
