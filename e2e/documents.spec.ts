@@ -191,3 +191,23 @@ test('a version is sent back, a review date is put off, and a document is withdr
     await expect(shown(page, `Olga Officer ${told}`)).toBeVisible();
   }
 });
+
+test('a conflict over a draft’s page order shows both orders', async ({ page, context, hospital }) => {
+  const { id } = await newDocument(hospital.officer);
+  const draft = await newVersion(hospital.officer, id);
+  await addPage(hospital.officer, draft.id);
+  await signIn(page, 'officer', `documents/${id}`);
+  await expect(button(page, 'Page 2 of 2')).toBeVisible();
+  await context.setOffline(true);
+  await button(page, 'Move page 2 earlier').click();
+  const path = `/document-versions/${draft.id}`;
+  const { fileIds } = await hospital.admin.patch(path, { version: 1, changeNote: 'Theirs' });
+
+  await context.setOffline(false);
+  await expect(dialog(page)).toContainText('Page 2, Page 1');
+  await expect(dialog(page)).toContainText('Page 1, Page 2');
+  await button(page, 'Keep mine').click();
+  await expect
+    .poll(() => hospital.admin.get(path))
+    .toMatchObject({ changeNote: 'Theirs', fileIds: fileIds.reverse() });
+});

@@ -85,6 +85,7 @@ export const documents = {
   pages: {
     one: 'Page {{number}}',
     open: 'Page {{number}} of {{total}}',
+    unsent: 'A page not on the server',
     add: 'Add page',
     remove: 'Remove page',
     removeTitle: 'Remove this page?',

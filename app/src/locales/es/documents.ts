@@ -87,6 +87,7 @@ export const documents: typeof english = {
   pages: {
     one: 'Página {{number}}',
     open: 'Página {{number}} de {{total}}',
+    unsent: 'Una página que no está en el servidor',
     add: 'Añadir página',
     remove: 'Quitar página',
     removeTitle: '¿Quitar esta página?',

@@ -32,7 +32,7 @@ export async function prefetchPages({ records, photos }: Workspace, versionIds: 
     room -= fileIds.length;
     if (room < 0) return;
     for (const id of fileIds) {
-      await photos.uri(id, 'full').catch((error: unknown) => {
+      await photos.uri(id, 'full', { background: true }).catch((error: unknown) => {
         if (!isRefusal(error, 'forbidden', 'notFound')) throw error;
       });
     }

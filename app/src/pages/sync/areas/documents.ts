@@ -22,6 +22,18 @@ export const documentsSync: AreaSync = {
   documentVersion: {
     fields: {
       changeNote: { label: 'documents.fields.changeNote' },
+      fileIds: {
+        label: 'documents.fields.pages',
+        // A page goes by its place on the server, so that two orders can be compared.
+        value(id, t, { records }) {
+          const owner = records
+            .all<DocumentVersion>('documentVersion')
+            .find(({ fileIds }) => fileIds.includes(id));
+          const stored = records.said<DocumentVersion>('documentVersion', owner?.id ?? '');
+          const place = stored?.fileIds.indexOf(id) ?? -1;
+          return place < 0 ? t('documents.pages.unsent') : t('documents.pages.one', { number: place + 1 });
+        },
+      },
       status: {
         label: 'common.status',
         value: (value, t) => t(`documents.versionStatuses.${value as DocumentStatus}`),
