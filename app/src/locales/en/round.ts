@@ -91,14 +91,6 @@ export const round = {
   },
   audit: {
     title: 'Audit',
-    statuses: {
-      planned: 'Planned',
-      inProgress: 'In progress',
-      completed: 'Completed',
-      closed: 'Closed',
-      cancelled: 'Cancelled',
-    },
-    late: 'Late',
     scheduledFor: 'scheduled for {{day}}',
     completedOn: 'completed {{day}}',
     standard: 'Standard',

@@ -133,16 +133,6 @@ export const sync = {
     title: 'Title',
     weekend: 'Weekend',
   },
-  results: { pending: 'Pending', compliant: 'Compliant', nonCompliant: 'Non-compliant', na: 'N/A' },
-  grades: { minor: 'Minor', major: 'Major', critical: 'Critical' },
-  auditStatuses: {
-    planned: 'Planned',
-    inProgress: 'In progress',
-    completed: 'Completed',
-    closed: 'Closed',
-    cancelled: 'Cancelled',
-  },
-  actionStatuses: { open: 'Open', submitted: 'Submitted', verified: 'Verified', reopened: 'Reopened' },
   device: {
     otherTab: 'Open in another tab',
     otherTabHint: 'Only one tab can hold your unsent changes. Nothing is lost if you carry on here.',

@@ -93,14 +93,6 @@ export const round: typeof english = {
   },
   audit: {
     title: 'Auditoría',
-    statuses: {
-      planned: 'Planificada',
-      inProgress: 'En curso',
-      completed: 'Completada',
-      closed: 'Cerrada',
-      cancelled: 'Cancelada',
-    },
-    late: 'Con retraso',
     scheduledFor: 'prevista para el {{day}}',
     completedOn: 'completada el {{day}}',
     standard: 'Norma',

@@ -137,16 +137,6 @@ export const sync: typeof english = {
     title: 'Título',
     weekend: 'Fin de semana',
   },
-  results: { pending: 'Pendiente', compliant: 'Cumple', nonCompliant: 'No cumple', na: 'N/A' },
-  grades: { minor: 'Menor', major: 'Mayor', critical: 'Crítico' },
-  auditStatuses: {
-    planned: 'Planificada',
-    inProgress: 'En curso',
-    completed: 'Completada',
-    closed: 'Cerrada',
-    cancelled: 'Cancelada',
-  },
-  actionStatuses: { open: 'Abierta', submitted: 'Enviada', verified: 'Verificada', reopened: 'Reabierta' },
   device: {
     otherTab: 'Abierto en otra pestaña',
     otherTabHint:
