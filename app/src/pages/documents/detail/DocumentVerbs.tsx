@@ -1,7 +1,7 @@
 import { isWithdrawn, type LibraryDocument } from '@hqms/domain/documents';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, Notice, ReasonDialog } from '../../../components';
+import { Button, ButtonRow, HistoryButton, Notice, ReasonDialog } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { useDocumentWrites } from '../../../services/documents';
 import { NoteDialog } from '../versions/NoteDialog';
@@ -31,12 +31,7 @@ export function DocumentVerbs({ document }: { document: LibraryDocument }): Reac
             onPress={() => navigation.navigate('DocumentEditor', { id })}
           />
         )}
-        <Button
-          label={t('common.history')}
-          icon="clock"
-          variant="secondary"
-          onPress={() => navigation.navigate('History', { rootId: id })}
-        />
+        <HistoryButton rootId={id} compact={false} />
         {isInUse && (
           <Button
             label={t('documents.verbs.withdraw')}
