@@ -7,6 +7,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 import type { Services } from '../records/context';
 import { sendError } from './errors';
+import { tuneHeap } from './heap';
 import { acceptJson } from './json';
 import { addRoutes } from './routes';
 import { addWebApp } from './webApp';
@@ -28,6 +29,7 @@ const CONTENT_POLICY = {
 };
 
 export async function createApp(services: Services, options: HttpOptions): Promise<FastifyInstance> {
+  tuneHeap();
   const app = Fastify({
     ...(options.tls && { https: options.tls }),
     bodyLimit: LIMITS.jsonBytes,

@@ -70,14 +70,18 @@ function fromQueryText(schema: AnySchema | undefined, text: unknown): unknown {
   return schema?.type === 'number' && typeof text === 'string' && /^\d+$/.test(text) ? Number(text) : text;
 }
 
+/** Checking a schema's absent fields takes as long as checking given ones, and the answer is always the same. */
+const passedWhenEmpty = new WeakSet<AnyObjectSchema>();
+
 /** An empty value, as in `?status=&departmentId=`, is no filter. */
 export function queryOf<S extends AnyObjectSchema>({ request }: Call, schema: S): InferType<S> {
   const fields = schema.fields as Record<string, AnySchema>;
   const given = Object.entries(request.query as object).filter(([, text]) => text !== '');
-  return parse(
-    schema,
-    Object.fromEntries(given.map(([name, text]) => [name, fromQueryText(fields[name], text)])),
-  );
+  const query = Object.fromEntries(given.map(([name, text]) => [name, fromQueryText(fields[name], text)]));
+  if (given.length > 0) return parse(schema, query);
+  if (!passedWhenEmpty.has(schema)) parse(schema, query);
+  passedWhenEmpty.add(schema);
+  return query;
 }
 
 export const bodyOf = <S extends AnyObjectSchema>({ request }: Call, schema: S): InferType<S> =>

@@ -5,11 +5,10 @@ import type { SqlBool, Expression } from 'kysely';
 import { inBatches } from '../db/engines';
 import type { Db } from '../db/open';
 import type { Schema } from '../db/schema';
+import { compileDecoder, type ColumnKind, type Decoder } from './decoder';
 import { anyTable, selectRows, type AnyRow } from './rows';
 
 export { anyTable, type AnyRow };
-
-type ColumnKind = 'plain' | 'flag' | 'json';
 
 /** How one kind of record is stored, and who may read it. */
 export interface Table<T extends Stored> {
@@ -46,14 +45,12 @@ function columnsOf<T extends Stored>(table: Table<T>): [string, ColumnKind][] {
   return columns;
 }
 
+const decoders = new WeakMap<object, Decoder>();
+
 export function decode<T extends Stored>(table: Table<T>, row: object): T {
-  const record: AnyRow = {};
-  for (const [name, kind] of columnsOf(table)) {
-    const value = (row as AnyRow)[name];
-    if (kind === 'plain' || value === null) record[name] = value;
-    else record[name] = kind === 'flag' ? value === 1 : JSON.parse(value as string);
-  }
-  return record as T;
+  let decoder = decoders.get(table);
+  if (!decoder) decoders.set(table, (decoder = compileDecoder(columnsOf(table))));
+  return decoder(row) as T;
 }
 
 /** Those of `values` that the table stores. */
