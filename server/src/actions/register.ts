@@ -1,12 +1,12 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { actionFilterSchema, isOverdue, type ActionDetail, type ActionFilter } from '@hqms/domain/actions';
 import { localDay, type Instant } from '@hqms/domain/calendar';
 import { LIMITS, type Id } from '@hqms/domain/records';
 import { toCsv, type CsvCell } from '../files/csv';
 import { departmentTable } from '../people/departments';
 import { userTable } from '../records/members';
-import type { Reading } from '../records/context';
+import type { Looking, Reading } from '../records/context';
+import type { Job } from '../records/jobs';
 import { pageOf, SEARCH_FIELD, type Paging } from '../records/lists';
 import { FileReply, readRoute, type Route } from '../records/route';
 import { findRecords } from '../records/table';
@@ -35,7 +35,7 @@ const HEADER = [
 
 const SOURCE_NAMES = { auditItem: 'audit', complaint: 'complaint', workOrder: 'work order' };
 
-async function rowsOf({ db, today, timeZone }: Reading, actions: ActionDetail[]): Promise<CsvCell[][]> {
+async function rowsOf({ db, today, timeZone }: Looking, actions: ActionDetail[]): Promise<CsvCell[][]> {
   const people = await findRecords(
     db,
     userTable,
@@ -72,16 +72,35 @@ async function rowsOf({ db, today, timeZone }: Reading, actions: ActionDetail[])
   ]);
 }
 
-/** A page at a time, so that a long register neither fills memory nor holds up other requests. */
-async function* registerCsv(reading: Reading, filter: ActionFilter & Paging): AsyncGenerator<string> {
+interface PageOrder {
+  reader: Omit<Looking, 'db'>;
+  filter: ActionFilter & Paging;
+}
+
+export const registerJob: Job<PageOrder, { csv: string; nextCursor: string | null }> = {
+  name: 'actionRegister',
+  async run({ reader, filter }, { db }) {
+    const looking = { ...reader, db };
+    const { items, nextCursor } = await pageOf(looking, actionList, filter);
+    // The byte-order mark belongs at the start of the file only.
+    return { csv: toCsv(await rowsOf(looking, items as ActionDetail[])).replace(/^\uFEFF/, ''), nextCursor };
+  },
+};
+
+/** A page at a time, so that a long register neither fills memory nor keeps the worker from other jobs. */
+async function* registerCsv(
+  { db, services, ...reader }: Reading,
+  filter: ActionFilter & Paging,
+): AsyncGenerator<string> {
   yield toCsv([HEADER]);
   let cursor: string | undefined;
   do {
-    const page = await pageOf(reading, actionList, { ...filter, limit: LIMITS.pageMax, cursor });
-    // The byte-order mark belongs at the start of the file only.
-    yield toCsv(await rowsOf(reading, page.items as ActionDetail[])).replace(/^\uFEFF/, '');
+    const page = await services.jobs.run(registerJob, {
+      reader,
+      filter: { ...filter, limit: LIMITS.pageMax, cursor },
+    });
+    yield page.csv;
     cursor = page.nextCursor ?? undefined;
-    await nextTurn();
   } while (cursor);
 }
 

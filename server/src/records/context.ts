@@ -31,6 +31,9 @@ export interface Reading extends Viewpoint {
   now: Instant;
 }
 
+/** A member's request as a job has it: the worker has a database, but no services. */
+export type Looking = Omit<Reading, 'services'> & { services?: Services };
+
 export const nowOf = ({ clock }: Services): Instant => toInstant(clock());
 
 export function readingFor(services: Services, actor: Membership, organisation: Organisation): Reading {

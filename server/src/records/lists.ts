@@ -14,7 +14,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { AnyObjectSchema } from 'yup';
 import { keepPlan } from '../db/prepared';
 import { allOf, type Condition, type Conditions } from './conditions';
-import type { Reading } from './context';
+import type { Looking } from './context';
 import { readRoute, type Route } from './route';
 import { rowsFor } from './scans';
 import { anyTable, decode, forReader, type Table } from './table';
@@ -27,13 +27,13 @@ export interface List<T extends Stored, Filter> {
   listing: Pick<Listing<T, Filter>, 'order'>;
   allowed?: (actor: Membership) => boolean;
   /** The listing's `matches` in SQL, what the reader may see included. */
-  where: (filter: Filter, reading: Reading) => Conditions;
+  where: (filter: Filter, reading: Looking) => Conditions;
   /** The folded text that `q` searches, when that is more than the record's own. */
   searchText?: RawBuilder<string>;
   /** True for a filter that leaves a very large table to be read through. */
   mayScan?: (filter: Filter) => boolean;
   /** Adds what a page of records is served with. */
-  expand?: (reading: Reading, records: T[]) => Promise<T[]>;
+  expand?(reading: Looking, records: T[]): Promise<T[]>;
 }
 
 export interface Paging {
@@ -46,7 +46,7 @@ export const SEARCH_FIELD = { q: field.text(200) };
 export const PAGE_FIELDS = { limit: field.whole(1, LIMITS.pageMax), cursor: field.text(2_000) };
 
 function whereOf<T extends Stored, Filter>(
-  reading: Reading,
+  reading: Looking,
   list: List<T, Filter>,
   filter: Filter & Paging,
 ): Condition {
@@ -74,7 +74,7 @@ function after<T extends Stored>(cursor: string, { field: column, descending }: 
 
 /** One page, before the filter for its reader. */
 export async function pageOf<T extends Stored, Filter>(
-  reading: Reading,
+  reading: Looking,
   list: List<T, Filter>,
   filter: Filter & Paging,
 ): Promise<Page<T>> {
@@ -103,7 +103,7 @@ export async function pageOf<T extends Stored, Filter>(
 
 /** How many records the list would hold for this reader: none, if they may not see it at all. */
 export async function countOf<T extends Stored, Filter>(
-  reading: Reading,
+  reading: Looking,
   list: List<T, Filter>,
   filter: Filter & Paging,
 ): Promise<number> {

@@ -1,6 +1,6 @@
 import { CompiledQuery } from 'kysely';
 import { isPostgres } from '../db/engines';
-import type { Reading } from './context';
+import type { Looking } from './context';
 import type { Job } from './jobs';
 
 export const scanJob: Job<Pick<CompiledQuery, 'sql' | 'parameters'>, unknown[]> = {
@@ -11,10 +11,10 @@ export const scanJob: Job<Pick<CompiledQuery, 'sql' | 'parameters'>, unknown[]> 
 
 /** SQLite's calls block, so a query that may read through a very large table runs in the worker. */
 export async function rowsFor<Row>(
-  { db, services }: Reading,
+  { db, services }: Looking,
   query: CompiledQuery<Row>,
   mayScan = false,
 ): Promise<Row[]> {
-  if (!mayScan || isPostgres(db)) return (await db.executeQuery(query)).rows;
+  if (!mayScan || !services || isPostgres(db)) return (await db.executeQuery(query)).rows;
   return (await services.jobs.run(scanJob, { sql: query.sql, parameters: query.parameters })) as Row[];
 }

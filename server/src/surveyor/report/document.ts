@@ -58,7 +58,8 @@ function definitionOf(source: ReportSource, words: Words): TDocumentDefinitions 
     pageSize: 'A4',
     pageMargins: [MARGIN, 54, MARGIN, 60],
     defaultStyle: { font: 'Roboto', fontSize: 9.5, lineHeight: 1.15, color: INK.text },
-    images: Object.fromEntries(source.photos),
+    // pdfmake takes bytes too, though its types name only data addresses, which it is slow to read.
+    images: Object.fromEntries(source.photos) as unknown as TDocumentDefinitions['images'],
     watermark: isDraft(source)
       ? { text: words.draft, color: INK.muted, opacity: 0.08, bold: true }
       : undefined,

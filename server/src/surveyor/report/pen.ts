@@ -15,8 +15,8 @@ export interface ReportSource extends AuditRecord {
   questions: AuditQuestion[];
   previous: PreviousAudit | null;
   seal: Seal;
-  /** Page-sized JPEGs as data URLs, by id. A photo that could not be read has no entry. */
-  photos: ReadonlyMap<Id, string>;
+  /** Page-sized JPEGs, by id. A photo that could not be read has no entry. */
+  photos: ReadonlyMap<Id, Buffer>;
   today: Day;
 }
 
