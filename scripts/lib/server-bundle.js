@@ -19,7 +19,8 @@ export function serverBundleOptions() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: Object.keys(dependencies),
+    // Kysely's hundreds of files would take a fifth of a second to load, in the server and in each worker.
+    external: Object.keys(dependencies).filter((name) => name !== 'kysely'),
     logLevel: 'warning',
   };
 }

@@ -1,6 +1,6 @@
 import { redact, type Entity } from '@hqms/domain/entities';
 import { Refusal, refuseField } from '@hqms/domain/errors';
-import { searchText, type Id, type Membership, type Stored } from '@hqms/domain/records';
+import { isSameValue, searchText, type Id, type Membership, type Stored } from '@hqms/domain/records';
 import type { SqlBool, Expression } from 'kysely';
 import { inBatches } from '../db/engines';
 import type { Db } from '../db/open';
@@ -60,9 +60,14 @@ export function storedValues<T extends Stored>(table: Table<T>, values: Partial<
   return kept;
 }
 
-/** The columns for `values`, which are some or all of the fields of `record`. */
-export function encode<T extends Stored>(table: Table<T>, values: Partial<T>, record: T): AnyRow {
-  const row: AnyRow = { search: searchText(table.searchable?.(record) ?? []), ...table.derived?.(record) };
+/**
+ * The columns for `values`, which are some or all of the fields of `record`. Given the record as it was,
+ * it leaves out search text that is unchanged, which would still be written to its index again.
+ */
+export function encode<T extends Stored>(table: Table<T>, values: Partial<T>, record: T, before?: T): AnyRow {
+  const row: AnyRow = { ...table.derived?.(record) };
+  const texts = table.searchable?.(record) ?? [];
+  if (!before || !isSameValue(texts, table.searchable?.(before) ?? [])) row.search = searchText(texts);
   for (const [name, kind] of columnsOf(table)) {
     const value = (values as AnyRow)[name];
     if (value === undefined) continue;

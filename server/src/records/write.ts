@@ -169,7 +169,7 @@ export class Write<Actor extends Membership | undefined = Membership> implements
     const updatedAt = latest(this.now, toInstant(Date.parse(before.updatedAt) + 1));
     const values = { ...changes, updatedAt } as Partial<T>;
     const stored = { ...(storedValues(table, before) as T), ...values };
-    const row = { ...encode(table, values, stored), ...hidden };
+    const row = { ...encode(table, values, stored, before), ...hidden };
     await updateRow(this.db, table.name, before.id, row);
     return this.hold(table, stored);
   }
