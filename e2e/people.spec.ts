@@ -14,7 +14,7 @@ import {
   textbox,
 } from './support';
 
-test('11: staff are denied Users & Roles, by the app and by the server', async ({ page, hospital }) => {
+test('check 11: staff are denied Users & Roles, by the app and by the server', async ({ page, hospital }) => {
   await signIn(page, 'staff', 'users');
   await expect(page.getByRole('heading', { name: 'Access denied' })).toBeVisible();
   await expect(page.getByText('admin@example.org')).toHaveCount(0);

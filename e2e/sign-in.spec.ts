@@ -11,7 +11,7 @@ import {
   textbox,
 } from './support';
 
-test('1: the first user sets up the organisation and is its administrator', async ({ page }) => {
+test('check 1: the first user sets up the organisation and is its administrator', async ({ page }) => {
   const server = await startEmptyServer();
   try {
     await page.goto(`${server.url}/app/?code=${server.setupCode}`);
