@@ -9,6 +9,8 @@ import { RoundView, type Step } from './view';
 /** What a tap or a key does. It reads records when it acts, so no control redraws to stay current. */
 export class RoundController {
   readonly view = new RoundView();
+  /** An answer shows before it is stored, and only then becomes a step. Undo waits, or it would take the one before. */
+  private underWay: Promise<unknown> = Promise.resolve();
 
   constructor(
     readonly auditId: Id,
@@ -60,12 +62,15 @@ export class RoundController {
   }
 
   /** Resolves to whether the item now has that answer. Leaving a finding that has actions asks first. */
-  async answer(item: AuditItem, result: Result, { withdrawActions = false } = {}): Promise<boolean> {
+  answer(item: AuditItem, result: Result, { withdrawActions = false } = {}): Promise<boolean> {
     const from = this.item(item.id)?.result ?? item.result;
     this.touch(item.id);
-    if (!(await this.write(item, result, withdrawActions, false))) return false;
-    if (from !== result) this.remember({ itemIds: [item.id], from, to: result });
-    return true;
+    return this.track(
+      this.write(item, result, withdrawActions, false).then((isStored) => {
+        if (isStored && from !== result) this.remember({ itemIds: [item.id], from, to: result });
+        return isStored;
+      }),
+    );
   }
 
   /** Resolves to how many items it marked. */
@@ -76,8 +81,17 @@ export class RoundController {
     return rest.length;
   }
 
+  undo({ withdrawActions = false } = {}): Promise<void> {
+    return this.track(this.underWay.then(() => this.takeBack(withdrawActions)));
+  }
+
+  private track<T>(work: Promise<T>): Promise<T> {
+    this.underWay = Promise.allSettled([this.underWay, work]).then(() => undefined);
+    return work;
+  }
+
   /** An item that a colleague has answered otherwise in the meantime is left alone. */
-  async undo({ withdrawActions = false } = {}): Promise<void> {
+  private async takeBack(withdrawActions: boolean): Promise<void> {
     const step = this.view.state.steps.at(-1);
     if (!step) return;
     const items = step.itemIds.flatMap((id) => this.item(id) ?? []).filter((one) => one.result === step.to);
