@@ -78,7 +78,9 @@ test('an expired access token is renewed, and an ended sign-in returns to Sign-i
   await button(page, /^Users & Roles/).click();
   await expect(button(page, /Noor Haddad/)).toContainText('noor@example.org');
 
+  // Closed first, or a request of its own could meet the end of the sign-in before the next start does.
+  await page.goto('about:blank');
   hospital.server.advance(13 * HOUR);
-  await page.reload();
+  await page.goto('/app/more');
   await expect(page.getByText('Your sign-in has ended.')).toBeVisible();
 });
