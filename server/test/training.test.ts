@@ -171,6 +171,20 @@ describe('the quiz', () => {
     });
   });
 
+  it.each([
+    ['title', { title: 'Clean hands' }, 200],
+    ['validity, with its questions sent as they were', { validityMonths: 6, questions: quiz(5) }, 200],
+    ['pass mark', { passMark: 100 }, 422],
+    ['correct answers', { questions: quiz(5).map((one) => ({ ...one, correctIndex: 0 })) }, 422],
+  ])('answers an attempt begun before an edit of the %s', async (_, changes, status) => {
+    const program = await addProgram();
+    const { id } = await assign(program);
+    await h.officer.patch(`/training-programs/${program.id}`, { version: 1, ...changes });
+    await h.officer.patch(`/training-programs/${program.id}`, { version: 2, title: 'Hand washing' });
+    const body = { version: 1, ...answering(program, 5) };
+    expect((await h.staff.send('POST', `/training-assignments/${id}/attempt`, body)).status).toBe(status);
+  });
+
   it('does not count an attempt at a changed quiz, by someone else, or with answers missing', async () => {
     const old = await addProgram();
     const assignment = await assign(old);

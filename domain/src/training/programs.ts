@@ -1,5 +1,5 @@
 import { refuseField, requireAllowed } from '../errors';
-import { newRecord, withChanges, type Occasion } from '../records';
+import { isSameValue, newRecord, withChanges, type Occasion } from '../records';
 import { requireDistinct } from '../validation';
 import { mayEditPrograms } from './access';
 import type { MarkedQuestion, NewProgram, ProgramEdit } from './schemas';
@@ -27,6 +27,7 @@ export function createProgram(input: NewProgram, occasion: Occasion): TrainingPr
     validityMonths: input.validityMonths,
     passMark: input.passMark,
     questions: checkedQuiz(input.questions),
+    quizVersion: 1,
   };
 }
 
@@ -42,4 +43,10 @@ export function editProgram(
     title: edit.title?.trim(),
     questions: edit.questions && checkedQuiz(edit.questions),
   });
+}
+
+/** `edited` as the next version of `program`. A new title, document or validity leaves quizzes under way valid. */
+export function withQuizVersion(program: TrainingProgram, edited: TrainingProgram): TrainingProgram {
+  const isSameQuiz = edited.passMark === program.passMark && isSameValue(edited.questions, program.questions);
+  return isSameQuiz ? edited : { ...edited, quizVersion: program.version + 1 };
 }

@@ -16,13 +16,13 @@ export function quizScore(questions: readonly QuizQuestion[], answers: readonly 
 /** All that can be checked without the correct answers, and so on the learner's device. */
 export function requireValidAttempt(
   assignment: TrainingAssignment,
-  { version, questions }: TrainingProgram,
+  { version, quizVersion, questions }: TrainingProgram,
   { programVersion, answers }: Attempt,
   { actor }: Occasion,
 ): void {
   requireAllowed(mayAttempt(actor, assignment));
   requireOpenAssignment(assignment);
-  if (programVersion !== version) throw new Refusal('quizChanged');
+  if (programVersion < quizVersion || programVersion > version) throw new Refusal('quizChanged');
   if (answers.length !== questions.length) refuseField('answers', 'answerEach', { total: questions.length });
   const stray = questions.findIndex(({ options }, index) => options[answers[index] ?? -1] === undefined);
   if (stray >= 0) refuseField(`answers[${stray}]`, 'notAnOption');

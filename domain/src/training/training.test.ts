@@ -75,7 +75,7 @@ describe('marking', () => {
   });
 
   it('refuses an attempt at an earlier version of the quiz', () => {
-    expect(refusal(() => take({ ...programOf(2, 50), version: 2 }, 2))).toBe('quizChanged');
+    expect(refusal(() => take({ ...programOf(2, 50), version: 2, quizVersion: 2 }, 2))).toBe('quizChanged');
   });
 });
 

@@ -17,6 +17,8 @@ export interface TrainingProgram extends Stored {
   validityMonths: number;
   passMark: number;
   questions: QuizQuestion[];
+  /** The version at which its questions or pass mark last changed. */
+  quizVersion: number;
 }
 
 export interface TrainingAssignment extends Stored {

@@ -7,6 +7,7 @@ import {
   mayEditPrograms,
   newProgramSchema,
   programEditSchema,
+  withQuizVersion,
 } from '@hqms/domain/training';
 import type { Db } from '../db/open';
 import { documentTable } from '../documents/tables';
@@ -47,13 +48,14 @@ export const programRoutes: Route[] = [
     },
   }),
   changeRoute(programs, {
-    summary: 'Change a program. Attempts at its earlier versions are then refused.',
+    summary:
+      'Change a program. After new questions or a new pass mark, attempts at the old ones are refused.',
     body: programEditSchema,
     allowed: mayEditPrograms,
     apply: async (write, program, body, save) => {
       const next = editProgram(program, body, write);
       if (next.documentId !== program.documentId) await requireContent(write.db, next.documentId);
-      return save(next);
+      return save(withQuizVersion(program, next));
     },
   }),
 ];

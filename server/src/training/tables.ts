@@ -8,7 +8,10 @@ export const ASSIGNMENTS_LOCK = 'trainingAssignments';
 export const programTable: Table<TrainingProgram> = {
   entity: 'trainingProgram',
   name: 'trainingPrograms',
-  columns: { ...plain('title', 'documentId', 'validityMonths', 'passMark'), questions: 'json' },
+  columns: {
+    ...plain('title', 'documentId', 'validityMonths', 'passMark', 'quizVersion'),
+    questions: 'json',
+  },
   // Which programs a learner reads depends on their assignments: see `readablePrograms`.
   mayRead: () => true,
   searchable: programListing.searchable,

@@ -7,6 +7,7 @@ export async function training({ recordTable, index, run }: Builder): Promise<vo
     validityMonths: WHOLE,
     passMark: WHOLE,
     questions: TEXT,
+    quizVersion: WHOLE,
   });
   await index('trainingPrograms', 'title', 'id');
 
