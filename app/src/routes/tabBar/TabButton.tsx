@@ -46,9 +46,11 @@ export const TabButton = memo(function TabButton(props: TabButtonProps): ReactEl
       <View>
         <Icon name={ICONS[tab]} size={23} color={color} filled={selected} />
         {count > 0 && (
-          <Badge aria-hidden size={18} style={styles.badge}>
-            {count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count}
-          </Badge>
+          <View style={styles.badgeRoom}>
+            <Badge aria-hidden size={18} style={styles.badge}>
+              {count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count}
+            </Badge>
+          </View>
         )}
       </View>
       {showsLabel && (
@@ -70,12 +72,10 @@ const styles = StyleSheet.create({
   tab: { flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radius.round },
   selected: { backgroundColor: colors.primaryHighlight },
   label: { fontSize: 11.5 },
+  // Without a width of its own, the badge would be cut to the icon's.
+  badgeRoom: { position: 'absolute', top: -5, left: 14, width: 40, pointerEvents: 'none' },
   badge: {
-    position: 'absolute',
-    top: -5,
-    left: 14,
-    // A browser would otherwise cut it to the icon's width.
-    maxWidth: 40,
+    alignSelf: 'flex-start',
     fontSize: 11,
     fontWeight: '700',
     color: colors.text,
