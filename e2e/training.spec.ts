@@ -84,6 +84,31 @@ test('check 6: a score of 80 at a pass mark of 80 passes, and is valid for 12 mo
   expect([status, score, expiresAt]).toEqual(['passed', 80, addMonths(completedAt.slice(0, 10), 12)]);
 });
 
+test('answers outlast the app until they are handed in, except to a question that has changed', async ({
+  page,
+  hospital,
+}) => {
+  const program = await addProgram(hospital, { questions: quiz(3) });
+  const { id } = await assign(hospital, program);
+  await signIn(page, 'staff', `training-assignments/${id}`);
+  await button(page, 'Take quiz').click();
+  await answer(page, 'No', 'Yes');
+  await button(page, 'Back').click();
+  await button(page, 'Take quiz').click();
+  await expect(shown(page, '2 of 3 answered')).toBeVisible();
+
+  const questions = quiz(3).with(1, { ...quiz(3)[1]!, options: ['Yes', 'No'] });
+  await hospital.officer.patch(`/training-programs/${program.id}`, { version: 1, questions });
+  await page.reload();
+  await expect(shown(page, '1 of 3 answered')).toBeVisible();
+  await expect(page.getByRole('radio', { checked: true })).toHaveAccessibleName('No');
+
+  await answer(page, 'No', 'Yes', 'No');
+  await button(page, 'Hand in').click();
+  await button(page, 'Retake quiz').click();
+  await expect(shown(page, '0 of 3 answered')).toBeVisible();
+});
+
 test('a program is written and assigned to a department offline', async ({ page, hospital }) => {
   await approvedDocument(hospital.officer, { title: 'Evacuation plan' });
   await signIn(page, 'officer', 'training');
@@ -121,6 +146,19 @@ test('a program is written and assigned to a department offline', async ({ page,
   expect((await hospital.officer.get('/training-programs')).items[0].questions).toEqual([
     { text: 'What comes first?', options: ['Run', 'Raise the alarm'], correctIndex: 1 },
   ]);
+});
+
+test('a conflict over a correct answer shows both', async ({ page, hospital }) => {
+  const { id } = await addProgram(hospital, { questions: quiz(1) });
+  await signIn(page, 'officer', `training-programs/form?id=${id}`);
+  await button(page, /^1\. Is step 1/).click();
+  await textbox(page, 'Answer B').fill('Always');
+  await button(dialog(page), 'Done').click();
+  const questions = [{ ...quiz(1)[0], correctIndex: 0 }];
+  await hospital.admin.patch(`/training-programs/${id}`, { version: 1, questions });
+  await button(page, 'Save').click();
+  await expect(dialog(page)).toContainText('(No / Always) Correct: Always');
+  await expect(dialog(page)).toContainText('(No / Yes) Correct: No');
 });
 
 test('the Dashboard’s overdue training opens a manager’s list of exactly that many', async ({

@@ -85,8 +85,10 @@ function valueText(speaker: Speaker, entity: Entity, field: string, value: unkno
     return listText(speaker, value, other, (one) => valueText(speaker, entity, field, one));
   if (typeof value === 'boolean') return t(value ? 'sync.values.yes' : 'sync.values.no');
   if (typeof value === 'number') return field === 'weekend' ? format.weekday(value) : format.number(value);
-  if (typeof value !== 'string') return nameIn(value) ?? t('sync.values.otherField');
-  return AREAS[entity]?.fields?.[field]?.value?.(value, t, speaker.workspace) ?? stringText(speaker, value);
+  const wording = AREAS[entity]?.fields?.[field];
+  if (typeof value !== 'string')
+    return wording?.entry?.(value, t) ?? nameIn(value) ?? t('sync.values.otherField');
+  return wording?.value?.(value, t, speaker.workspace) ?? stringText(speaker, value);
 }
 
 /** What the user entered, field by field. A patient reference stays out of a list that lies open on a ward. */

@@ -1,4 +1,4 @@
-import { requireOpenAssignment, type TrainingAssignment } from '@hqms/domain/training';
+import { requireOpenAssignment, type QuizQuestion, type TrainingAssignment } from '@hqms/domain/training';
 import type { AreaSync } from './types';
 
 export const trainingSync: AreaSync = {
@@ -7,6 +7,14 @@ export const trainingSync: AreaSync = {
       documentId: { label: 'training.fields.document' },
       passMark: { label: 'training.fields.passMark' },
       validityMonths: { label: 'training.fields.validityMonths' },
+      questions: {
+        label: 'training.fields.questions',
+        entry(entry, t) {
+          const { text, options, correctIndex = 0 } = entry as QuizQuestion;
+          const correct = t('training.question.correctIs', { answer: options[correctIndex] });
+          return `${text} (${options.join(' / ')}) ${correct}`;
+        },
+      },
     },
     edit: ({ target: { id } }, navigation) => navigation.navigate('TrainingProgramEditor', { id }),
   },

@@ -7,6 +7,8 @@ export interface FieldWording {
   label: ParseKeys;
   /** Needed for an enum. Text, numbers, flags, dates, the ids of named records and lists word themselves. */
   value?: (value: string, t: TFunction, workspace: Workspace) => string;
+  /** For one entry of a list, where its name alone would hide what differs. */
+  entry?: (entry: object, t: TFunction) => string;
 }
 
 export interface EntitySync {

@@ -1,8 +1,9 @@
 import { attemptSchema, type TrainingAssignment, type TrainingProgram } from '@hqms/domain/training';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, useForm } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
+import { useDraft } from '../../../services/core';
 import { useTrainingWrites } from '../../../services/training';
 import { QuestionCard, wordingOf, type Choices } from './QuestionCard';
 
@@ -14,10 +15,13 @@ interface QuizFormProps {
   program: TrainingProgram;
 }
 
+/** Answers are kept on the device until they are handed in, so leaving to look at the document loses none. */
 export function QuizForm({ assignment, program }: QuizFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const writes = useTrainingWrites();
+  const draft = useDraft<Choices>(`quiz:${assignment.id}`);
+  const chosen = useRef(draft.initial ?? NO_CHOICES);
   const { questions } = program;
 
   // The program may be edited while its quiz is open. Only answers to unchanged questions then stand.
@@ -28,22 +32,31 @@ export function QuizForm({ assignment, program }: QuizFormProps): ReactElement {
     });
   const form = useForm({
     schema: SCHEMA,
-    initialValues: NO_CHOICES,
+    initialValues: draft.initial ?? NO_CHOICES,
     toInput: (choices) => ({ answers: answersIn(choices) }),
     async onSubmit({ answers }) {
       await writes.attempt(assignment, program, answers);
+      draft.clear();
       navigation.goBack();
     },
   });
   // One function throughout, so that a tap redraws one card of fifty.
-  const [onChoose] = useState(() => form.set);
+  const [onChoose] = useState(() => (choice: Choices): void => {
+    form.set(choice);
+    chosen.current = { ...chosen.current, ...choice };
+    draft.save(chosen.current);
+  });
 
   const answers = answersIn(form.values);
   const left = answers.filter((answer) => answer === null).length;
   const showsGaps = left > 0 && form.error !== undefined;
   return (
     <FormScreen
-      form={{ ...form, error: showsGaps ? t('training.quiz.left', { count: left }) : form.error }}
+      form={{
+        ...form,
+        dirty: false,
+        error: showsGaps ? t('training.quiz.left', { count: left }) : form.error,
+      }}
       title={program.title}
       subtitle={t('training.quiz.subtitle', { passMark: program.passMark })}
       submitLabel={t('training.quiz.submit')}
