@@ -1,4 +1,4 @@
-import { addDays, daysBetween, monthOf, type Day } from '../calendar';
+import { addDays, addMonths, daysBetween, monthOf, type Day } from '../calendar';
 import { groupBy, type Id } from '../records';
 import type { Metric, Period } from './query';
 import type { Sample } from './samples';
@@ -31,6 +31,12 @@ const VALUE_COLUMNS: Record<Metric, string> = {
 
 /** Their rows are months already. */
 const MONTHLY: readonly Metric[] = ['training-completion', 'equipment-uptime'];
+
+const NEXT_STEP: Record<Grain, (date: Day) => Day> = {
+  day: (date) => addDays(date, 1),
+  week: (date) => addDays(date, 7),
+  month: (date) => addMonths(date, 1),
+};
 
 /** To one decimal, half up. */
 function valueOf(samples: readonly Sample[]): number | null {
@@ -75,6 +81,17 @@ export function reportOf(
       return value === null ? [] : [{ date, value }];
     }),
   };
+}
+
+/** The trend with a null for each step between its ends that has no figure, so that time runs evenly. */
+export function evenTrend({ trend, grain }: Report): { date: Day; value: number | null }[] {
+  const values = new Map(trend.map(({ date, value }) => [date, value]));
+  const last = trend.at(-1)?.date ?? '';
+  const steps = [];
+  for (let date = trend[0]?.date; date && date <= last; date = NEXT_STEP[grain](date)) {
+    steps.push({ date, value: values.get(date) ?? null });
+  }
+  return steps;
 }
 
 /** The exported table, header first. */

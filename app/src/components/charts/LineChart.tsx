@@ -18,6 +18,8 @@ interface LineChartProps<Point extends ChartPoint> {
   label: string;
   /** Evenly spaced, oldest first. Group a long series into weeks or months. */
   points: readonly Point[];
+  /** Draws the line across points without a value, for a series that is sparse by nature. */
+  joinsGaps?: boolean;
   formatValue: (value: number) => string;
   /** The most that a value can be, such as 100. */
   ceiling?: number;
@@ -33,7 +35,7 @@ const BUBBLE_WIDTH = 150;
 const DOT_SPACING = 14;
 
 export function LineChart<Point extends ChartPoint>(props: LineChartProps<Point>): ReactElement {
-  const { label, points, formatValue, ceiling, height = 230, onPressPoint } = props;
+  const { label, points, joinsGaps, formatValue, ceiling, height = 230, onPressPoint } = props;
   const [width, setWidth] = useState(0);
   const [tapped, setTapped] = useState<number | null>(null);
 
@@ -82,7 +84,7 @@ export function LineChart<Point extends ChartPoint>(props: LineChartProps<Point>
                 stroke={colors.hairline}
               />
             ))}
-            {unbrokenRuns(spots).map((run) => {
+            {unbrokenRuns(joinsGaps ? spots.filter(Boolean) : spots).map((run) => {
               const line = `M${run.map(({ x, y }) => `${x} ${y}`).join('L')}`;
               return (
                 <G key={run[0]?.index}>

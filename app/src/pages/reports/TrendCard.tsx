@@ -1,5 +1,5 @@
 import { addMonths, monthOf, type Day } from '@hqms/domain/calendar';
-import type { Metric, Report } from '@hqms/domain/reports';
+import { evenTrend, type Metric, type Report } from '@hqms/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, LineChart, Stack, Text, useFormat } from '../../components';
@@ -33,7 +33,8 @@ export function TrendCard({ metric, report }: TrendCardProps): ReactElement {
       {report.trend.length > 0 && (
         <LineChart
           label={name}
-          points={report.trend.map(({ date, value }) => ({ label: labelOf(date), value }))}
+          points={evenTrend(report).map(({ date, value }) => ({ label: labelOf(date), value }))}
+          joinsGaps
           formatValue={figure}
           ceiling={metric === 'complaint-resolution' ? undefined : 100}
         />
