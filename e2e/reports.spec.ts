@@ -40,3 +40,27 @@ test('check 12: audit compliance for the last 90 days exports a row per audit', 
   await page.getByRole('tab', { name: 'Complaint resolution' }).click();
   await expect(shown(page, 'No complaints were resolved in this period')).toBeVisible();
 });
+
+test('a report is exported offline, and its chart keeps the place of a week without audits', async ({
+  page,
+  hospital,
+}) => {
+  for (const daysAgo of [28, 21, 0]) {
+    hospital.server.setNow(Date.now() - daysAgo * DAY);
+    await hospital.officer.verb(`/audits/${(await hospital.answeredAudit(['compliant'])).id}`, 'complete');
+  }
+  await signIn(page, 'officer', 'reports');
+  const points = button(page, /: 100\.0%$/);
+  await expect(points).toHaveCount(3);
+  const [first, second, third] = await points.evaluateAll((all) =>
+    all.map((one) => one.getBoundingClientRect().x),
+  );
+  expect((third! - second!) / (second! - first!)).toBeCloseTo(3, 1);
+
+  await page.context().setOffline(true);
+  const download = page.waitForEvent('download');
+  await button(page, 'Export CSV').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toMatch(
+    /^\ufeffdate,department,score\r\n([\d-]+,Ward 4,100\r\n){3}$/,
+  );
+});

@@ -55,6 +55,7 @@ describe('audit compliance', () => {
     expect(csv.toString()).toBe(
       '\ufeffdate,department,score\r\n2025-03-10,"Pédiatrie, ""Nord""",100\r\n2025-03-11,\'=2+3,\r\n',
     );
+    expect((await h.officer.get('/reports/audit-compliance?withCsv=true')).csv).toBe(csv.toString());
   });
 });
 

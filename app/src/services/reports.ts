@@ -1,17 +1,12 @@
 import type { Id } from '@hqms/domain/records';
 import type { Metric, Period, Report } from '@hqms/domain/reports';
-import { useGet, useOnline, type Read } from './core';
+import { useGet, type Read } from './core';
 
 export interface ReportChoice extends Period {
   metric: Metric;
   departmentId: Id | undefined;
 }
 
-export const useReport = ({ metric, ...query }: ReportChoice): Read<Report> =>
-  useGet(`/reports/${metric}`, query);
-
-/** The server writes the file, so this needs a connection. */
-export function useReportCsv(): (choice: ReportChoice) => Promise<Uint8Array<ArrayBuffer>> {
-  const { download } = useOnline();
-  return ({ metric, ...query }) => download(`/reports/${metric}`, { ...query, format: 'csv' });
-}
+/** With its exported file, which is then on the device for as long as the report is. */
+export const useReport = ({ metric, ...query }: ReportChoice): Read<Report & { csv: string }> =>
+  useGet(`/reports/${metric}`, { ...query, withCsv: true });

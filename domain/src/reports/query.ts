@@ -32,6 +32,8 @@ export const reportQuerySchema = field.shape({
   to: field.day(),
   departmentId: field.id(),
   format: field.choice(['json', 'csv'] as const),
+  /** The JSON reply then holds the exported file too, so that a device can export it offline. */
+  withCsv: field.flag(),
 });
 export type ReportQuery = InferType<typeof reportQuerySchema>;
 

@@ -23,15 +23,16 @@ const SUMMARIES: Record<Metric, string> = {
 };
 
 /** It gives the reply as text, since a report can have tens of thousands of rows to write out. */
-const reportJob: Job<{ metric: Metric; scope: Scope; asCsv: boolean }, string> = {
+const reportJob: Job<{ metric: Metric; scope: Scope; asCsv: boolean; withCsv?: boolean }, string> = {
   name: 'report',
-  async run({ metric, scope, asCsv }, { db }) {
+  async run({ metric, scope, asCsv, withCsv }, { db }) {
     const samples = await SAMPLERS[metric](db, scope);
     const departments = await db.selectFrom('departments').select(['id', 'name']).execute();
     const names = new Map(departments.map(({ id, name }) => [id, name]));
     const { from, to } = scope;
     const report = reportOf(metric, { from, to }, samples, (id) => names.get(id ?? '') ?? '');
-    return asCsv ? toCsv(tableOf(metric, report)) : JSON.stringify(report);
+    if (asCsv) return toCsv(tableOf(metric, report));
+    return JSON.stringify(withCsv ? { ...report, csv: toCsv(tableOf(metric, report)) } : report);
   },
 };
 
@@ -42,11 +43,11 @@ const reportRoute = (metric: Metric): Route =>
     allowed: (actor) => mayReadReport(actor, metric),
     query: reportQuerySchema,
     read: async ({ services, actor, today, timeZone, now }, { query }) => {
-      const { departmentId } = query;
+      const { departmentId, withCsv } = query;
       if (departmentId && actor.role === 'manager') requireAllowed(oversees(actor, departmentId));
       const scope = { ...periodOf(query, today), actor, departmentId, timeZone, now };
       const asCsv = query.format === 'csv';
-      const text = await services.jobs.run(reportJob, { metric, scope, asCsv });
+      const text = await services.jobs.run(reportJob, { metric, scope, asCsv, withCsv });
       return asCsv
         ? new FileReply('text/csv; charset=utf-8', text, reportFileName(metric, scope))
         : new FileReply('application/json; charset=utf-8', text);

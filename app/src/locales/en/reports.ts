@@ -1,6 +1,7 @@
 export const reports = {
   title: 'Reports',
   export: 'Export CSV',
+  notLoaded: 'This report can be exported once it has loaded.',
   metric: 'Metric',
   period: 'Period',
   lastDays: 'Last {{count}} days',

@@ -3,6 +3,7 @@ import type { reports as english } from '../en/reports';
 export const reports: typeof english = {
   title: 'Informes',
   export: 'Exportar CSV',
+  notLoaded: 'Este informe se podrá exportar cuando se haya cargado.',
   metric: 'Indicador',
   period: 'Periodo',
   lastDays: 'Últimos {{count}} días',

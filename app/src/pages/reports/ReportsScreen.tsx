@@ -1,10 +1,10 @@
 import { DEFAULT_PERIOD_DAYS, lastDays, metricsFor, reportFileName } from '@hqms/domain/reports';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, Loaded, Screen, useAttempt, useFormat } from '../../components';
+import { Card, EmptyState, Loaded, Screen, toast, useAttempt, useFormat } from '../../components';
 import { shareFile } from '../../device/sharing';
 import { useActor, useToday } from '../../services/core';
-import { useReport, useReportCsv, type ReportChoice } from '../../services/reports';
+import { useReport, type ReportChoice } from '../../services/reports';
 import { ReportChoices } from './ReportChoices';
 import { SummaryTable } from './SummaryTable';
 import { TrendCard } from './TrendCard';
@@ -13,7 +13,6 @@ export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const attempt = useAttempt();
-  const csvOf = useReportCsv();
   const today = useToday();
   const [first = 'audit-compliance'] = metricsFor(useActor());
   const [choice, setChoice] = useState<ReportChoice>({
@@ -24,10 +23,11 @@ export function ReportsScreen(): ReactElement {
   const { metric } = choice;
   const read = useReport(choice);
 
-  const share = (): void =>
-    attempt(async () =>
-      shareFile({ name: reportFileName(metric, choice), mimeType: 'text/csv', content: await csvOf(choice) }),
-    );
+  function share(): void {
+    if (!read.data) return toast(t('reports.notLoaded'));
+    const content = new TextEncoder().encode(read.data.csv);
+    attempt(() => shareFile({ name: reportFileName(metric, choice), mimeType: 'text/csv', content }));
+  }
 
   return (
     <Screen
