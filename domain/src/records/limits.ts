@@ -22,4 +22,5 @@ export const LIMITS = {
   importRows: 20_000,
   pageDefault: 50,
   pageMax: 500,
+  pageBytes: 4 * MEGABYTE,
 } as const;

@@ -12,6 +12,7 @@ import { LIMITS, type Page } from '@hqms/domain/records';
 import { allOf, compare, equals, isOneOf, overseenBy, type Condition } from '../records/conditions';
 import type { Reading } from '../records/context';
 import { PAGE_FIELDS, type Paging } from '../records/lists';
+import { rowsThatFit } from '../records/pageSize';
 import { readRoute } from '../records/route';
 
 const EXACT = ['entity', 'entityId', 'rootId', 'userId'] as const;
@@ -22,7 +23,7 @@ export async function logPage(
   filter: LogFilter & Paging,
   only?: Condition,
 ): Promise<Page<LogEntry>> {
-  const { limit = LIMITS.pageDefault, cursor } = filter;
+  const { limit: wanted = LIMITS.pageDefault, cursor } = filter;
   if (cursor && !/^\d{1,15}$/.test(cursor)) refuseField('cursor', 'wrongType');
   const where = allOf([
     actor.role === 'engineer' ? isOneOf('entity', MAINTENANCE_ENTITIES) : overseenBy(actor),
@@ -30,11 +31,10 @@ export async function logPage(
     only,
     cursor ? compare('seq', '<', Number(cursor)) : undefined,
   ]);
-  const rows = await db
-    .selectFrom('auditLogs')
+  const ordered = db.selectFrom('auditLogs').where(where).orderBy('seq', 'desc');
+  const limit = await rowsThatFit(ordered, 'diff', wanted);
+  const rows = await ordered
     .selectAll()
-    .where(where)
-    .orderBy('seq', 'desc')
     .limit(limit + 1)
     .execute();
   const items = rows.slice(0, limit).map(({ seq, ...entry }): LogEntry => {

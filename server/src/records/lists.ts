@@ -15,6 +15,7 @@ import type { AnyObjectSchema } from 'yup';
 import { keepPlan } from '../db/prepared';
 import { allOf, type Condition, type Conditions } from './conditions';
 import type { Looking } from './context';
+import { rowsThatFit } from './pageSize';
 import { readRoute, type Route } from './route';
 import { rowsFor } from './scans';
 import { anyTable, decode, forReader, type Table } from './table';
@@ -32,6 +33,8 @@ export interface List<T extends Stored, Filter> {
   searchText?: RawBuilder<string>;
   /** True for a filter that leaves a very large table to be read through. */
   mayScan?: (filter: Filter) => boolean;
+  /** A column that can hold megabytes, so that a page may have to end before its limit. */
+  bulk?: keyof T & string;
   /** Adds what a page of records is served with. */
   expand?(reading: Looking, records: T[]): Promise<T[]>;
 }
@@ -78,15 +81,17 @@ export async function pageOf<T extends Stored, Filter>(
   list: List<T, Filter>,
   filter: Filter & Paging,
 ): Promise<Page<T>> {
-  const { limit = LIMITS.pageDefault, cursor } = filter;
+  const { limit: wanted = LIMITS.pageDefault, cursor } = filter;
   const order = list.listing.order(filter);
   const direction = order.descending ? 'desc' : 'asc';
-  const query = anyTable(reading.db)
+  const ordered = anyTable(reading.db)
     .selectFrom(list.table.name)
-    .selectAll()
     .where(allOf([whereOf(reading, list, filter), cursor ? after(cursor, order) : undefined]))
     .orderBy(order.field, direction)
-    .orderBy('id', direction)
+    .orderBy('id', direction);
+  const limit = list.bulk ? await rowsThatFit(ordered, list.bulk, wanted) : wanted;
+  const query = ordered
+    .selectAll()
     // SQLite plans a query afresh each time that its limit is a bound value.
     .limit(sql.lit(limit + 1))
     .compile();

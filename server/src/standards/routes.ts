@@ -32,6 +32,7 @@ export const standardRoutes: Route[] = [
     listing: standardListing,
     allowed: mayReadStandards,
     where: () => [],
+    bulk: 'clauses',
   }),
   getRoute(standards),
   createRoute(standards, {
@@ -55,6 +56,7 @@ export const checklistRoutes: Route[] = [
     listing: checklistListing,
     allowed: mayReadStandards,
     where: (filter) => [equals('standardId', filter.standardId), equals('archived', filter.archived)],
+    bulk: 'questions',
   }),
   getRoute(checklists),
   createRoute(checklists, {

@@ -41,6 +41,7 @@ export const programList: List<TrainingProgram, ProgramFilter> = {
   filter: programFilterSchema,
   listing: programListing,
   where: (_, { actor }) => [readablePrograms(actor)],
+  bulk: 'questions',
 };
 
 export const assignmentList: List<TrainingAssignment, AssignmentFilter> = {

@@ -177,6 +177,26 @@ test.each([
   expect([status, body.message]).toEqual([413, expect.stringContaining('100000 values')]);
 });
 
+test('the largest checklists, and their log entries, are listed one to a page', async () => {
+  const questions = times(2_000, (index) => ({ question: `Point ${index}`, guidance: 'Look. '.repeat(660) }));
+  const made = [];
+  for (let count = 0; count < 3; count++)
+    made.push((await sendText('/checklists', JSON.stringify(newChecklist({ questions })))).body.id);
+
+  for (const [path, key] of [
+    ['/checklists?limit=500', 'id'],
+    ['/audit-logs?limit=500&entity=checklist', 'entityId'],
+  ]) {
+    const listed = [];
+    for (let cursor = ''; cursor !== null;) {
+      const page = await admin.get(`${path}&cursor=${cursor}`);
+      listed.push(page.items.map((item) => item[key]).filter((id) => made.includes(id)));
+      cursor = page.nextCursor;
+    }
+    expect(listed.filter((ids) => ids.length > 0).sort()).toEqual(made.sort().map((id) => [id]));
+  }
+});
+
 test('a small workbook of a million tiny texts is refused by name', async () => {
   const { status, body } = await preview(await workbookUnpackingTo(18 * MB, 'a'));
   expect([status, body.message]).toEqual([422, expect.stringContaining('1000000')]);
