@@ -193,3 +193,20 @@ test('each Dashboard count opens a list of that many complaints', async ({ page,
   await button(page, /Open complaints/).click();
   await expect(cards).toHaveCount(3);
 });
+
+test('a wide list opens its top complaint, not the one that the device already held', async ({
+  page,
+  hospital,
+}) => {
+  await raise(hospital, { severity: 'high', description: 'The most urgent.' });
+  const held = await raise(hospital, { category: 'Food' });
+  let answerList = () => {};
+  const answered = new Promise<void>((resolve) => (answerList = resolve));
+  await page.route(/\/complaints\?/, (route) => answered.then(() => route.continue()));
+  await signIn(page, 'officer', `complaints/${held.id}`);
+  await expect(shown(page, held.description)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('button', { name: /Food/ })).toBeVisible();
+  answerList();
+  await expect(shown(page, 'The most urgent.')).toBeVisible();
+});

@@ -26,8 +26,7 @@ export function ActionRegister({ initialFilter = { open: true } }: ActionRegiste
   const detail = useAction(isWide ? chosenId : undefined);
 
   // The first is pinned, so that a change to the list never swaps the action under a finger on Verify.
-  const firstId = list.items[0]?.id;
-  if (chosenId === undefined && firstId !== undefined) choose(firstId);
+  if (chosenId === undefined && list.topId !== undefined) choose(list.topId);
 
   const { status, open, ...narrowing } = filter;
   const isFiltered = q !== '' || Object.values(narrowing).some((value) => value !== undefined);

@@ -25,6 +25,8 @@ export interface Read<T> extends ReadState {
 
 export interface ListRead<T> extends ReadState {
   items: T[];
+  /** The first item's id, once it is more than whichever record the device happened to hold. */
+  topId?: Id;
   hasMore: boolean;
   loadingMore: boolean;
   loadMore: () => void;
@@ -123,13 +125,15 @@ export function useList<T extends Stored, F extends object>(
       enabled ? composeList(workspace, resource, filter, { q, pages: watch.data?.pages, offline }) : [],
     [offline, enabled],
   );
-  const [hasNext, loadingMore] = useOf(
+  const [hasNext, loadingMore, isAwaited] = useOf(
     watch,
-    ({ data, isLoadingMore }) => [Boolean(data?.pages.at(-1)?.value.nextCursor), isLoadingMore] as const,
+    ({ data, error, isLoadingMore }) =>
+      [Boolean(data?.pages.at(-1)?.value.nextCursor), isLoadingMore, !data && !error] as const,
   );
+  const topId = isAwaited && !offline ? undefined : items[0]?.id;
   const hasMore = hasNext && !offline;
   const loadMore = hasMore ? watch.loadMore : doNothing;
-  return { ...useListState(watch, items.length, enabled), items, hasMore, loadingMore, loadMore };
+  return { ...useListState(watch, items.length, enabled), items, topId, hasMore, loadingMore, loadMore };
 }
 
 /** A whole list at once, for pick-lists and a record's children. */

@@ -16,7 +16,7 @@ export function ComplaintsScreen(): ReactElement {
   const [q, setQ] = useState('');
   const filter = filterOf(choices);
   const list = useList(complaintResource, filter, { q });
-  const shown = useShownRecord(list.items[0]?.id, JSON.stringify([filter, q]), (id) =>
+  const shown = useShownRecord(list.topId, JSON.stringify([filter, q]), (id) =>
     navigation.navigate('Complaint', { id }),
   );
 

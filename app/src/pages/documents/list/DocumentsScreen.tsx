@@ -23,7 +23,7 @@ export function DocumentsScreen(): ReactElement {
   const folder = (hasTree && params?.folder) || undefined;
   const filter = { ...VIEWS[view], folder };
   const list = useList(documentResource, filter, { q });
-  const shown = useShownRecord(list.items[0]?.id, JSON.stringify([filter, q]), (id) =>
+  const shown = useShownRecord(list.topId, JSON.stringify([filter, q]), (id) =>
     navigation.navigate('Document', { id }),
   );
 

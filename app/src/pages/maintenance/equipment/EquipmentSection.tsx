@@ -27,7 +27,7 @@ export function EquipmentSection({ switcher }: { switcher?: ReactNode }): ReactE
   const [q, setQ] = useState('');
   const list = useList(equipmentResource, filter, { q });
   const down = useCount(equipmentResource, { ...filter, status: 'down' }, { q });
-  const shown = useShownRecord(list.items[0]?.id, JSON.stringify([filter, q]), (id) =>
+  const shown = useShownRecord(list.topId, JSON.stringify([filter, q]), (id) =>
     navigation.navigate('Equipment', { id }),
   );
   const statuses = [

@@ -38,7 +38,7 @@ export function OrdersSection({ switcher }: { switcher?: ReactNode }): ReactElem
     open: useCount(orderResource, { ...FILTERS.open, assigneeId }, { q }),
     overdue: useCount(orderResource, { ...FILTERS.overdue, assigneeId }, { q }),
   };
-  const shown = useShownRecord(list.items[0]?.id, JSON.stringify([filter, q]), (id) =>
+  const shown = useShownRecord(list.topId, JSON.stringify([filter, q]), (id) =>
     navigation.navigate('WorkOrder', { id }),
   );
 

@@ -20,7 +20,7 @@ export function AssignmentsSection({ switcher }: { switcher?: ReactNode }): Reac
   const { items: programs, loading } = useAll(programResource, {});
   const filter = filterOf(choices);
   const list = useList(assignmentResource, filter);
-  const shown = useShownRecord(list.items[0]?.id, JSON.stringify(filter), (id) =>
+  const shown = useShownRecord(list.topId, JSON.stringify(filter), (id) =>
     navigation.navigate('TrainingAssignment', { id }),
   );
   const needsProgram = mayEditPrograms(actor) && programs.length === 0 && !loading;

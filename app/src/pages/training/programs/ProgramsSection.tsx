@@ -22,7 +22,7 @@ export function ProgramsSection({ switcher }: { switcher?: ReactNode }): ReactEl
   const edits = mayEditPrograms(useActor());
   const [q, setQ] = useState('');
   const list = useList(programResource, {}, { q });
-  const shown = useShownRecord(list.items[0]?.id, q, (id) => navigation.navigate('TrainingProgram', { id }));
+  const shown = useShownRecord(list.topId, q, (id) => navigation.navigate('TrainingProgram', { id }));
 
   const cards = (
     <RecordList
