@@ -91,6 +91,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           aria-label={label}
           aria-invalid={error !== undefined}
           accessibilityHint={error ?? hint}
+          aria-disabled={disabled}
           editable={!disabled}
           onChangeText={onChange}
           onSubmitEditing={input.multiline ? undefined : onSubmit}
