@@ -48,6 +48,7 @@ export const maintenance = {
     completed: 'No completed work orders',
     cancelled: 'No cancelled work orders',
     orders: 'No work orders yet',
+    visibleOrders: 'None that you can see. A repair that you request appears here.',
     ordersHint: 'When equipment is faulty, report it with Request repair.',
     equipment: 'No equipment yet',
     equipmentHint: 'Once an engineer adds equipment, anyone can request a repair on it.',

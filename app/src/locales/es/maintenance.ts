@@ -50,6 +50,7 @@ export const maintenance: typeof english = {
     completed: 'No hay órdenes completadas',
     cancelled: 'No hay órdenes canceladas',
     orders: 'Aún no hay órdenes',
+    visibleOrders: 'Ninguna que usted pueda ver. Aquí aparecerán las reparaciones que solicite.',
     ordersHint: 'Si un equipo falla, avise con Solicitar reparación.',
     equipment: 'Aún no hay equipos',
     equipmentHint: 'Cuando un técnico añada equipos, cualquiera podrá solicitar su reparación.',

@@ -1,9 +1,9 @@
-import type { Equipment } from '@hqms/domain/maintenance';
+import { mayReadAllMaintenance, type Equipment } from '@hqms/domain/maintenance';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ReadFallback, Rows, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
-import { useList } from '../../../services/core';
+import { useActor, useList } from '../../../services/core';
 import { orderResource } from '../../../services/maintenance';
 import { OrderRow } from '../orders/OrderRow';
 
@@ -11,6 +11,7 @@ export function OrdersCard({ equipment }: { equipment: Equipment }): ReactElemen
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const list = useList(orderResource, { equipmentId: equipment.id });
+  const empty = mayReadAllMaintenance(useActor()) ? 'orders' : 'visibleOrders';
   const request = equipment.status !== 'retired' && (
     <Button
       label={t('maintenance.request')}
@@ -23,7 +24,7 @@ export function OrdersCard({ equipment }: { equipment: Equipment }): ReactElemen
 
   function content(): ReactElement {
     if (list.loading || list.error) return <ReadFallback read={list} />;
-    if (list.items.length === 0) return <Text tone="neutral">{t('maintenance.empty.orders')}</Text>;
+    if (list.items.length === 0) return <Text tone="neutral">{t(`maintenance.empty.${empty}`)}</Text>;
     return (
       <Rows>
         {list.items.map((order) => (
