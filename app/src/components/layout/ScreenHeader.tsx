@@ -69,6 +69,6 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { minHeight: 52 },
   // The button's words change with the view, and the switch beside it should stay put.
-  steady: { minWidth: 180 },
+  steady: { minWidth: 208 },
   smaller: { fontSize: 22, lineHeight: 27 },
 });

@@ -53,7 +53,7 @@ export const common: typeof english = {
   },
   states: {
     denied: 'Acceso denegado',
-    deniedHint: 'Su rol no incluye esta sección. Si la necesita, consulte a su administrador.',
+    deniedHint: 'Su rol no incluye esto. Si lo necesita, consulte a su administrador.',
     failed: 'No se pudo cargar',
     missing: 'No encontrado',
     missingHint: 'Puede que se haya eliminado o que el enlace no sea correcto.',
