@@ -153,7 +153,9 @@ test('the register filters by an audit whose actions are not on the device', asy
 
   await signIn(page, 'officer', 'audits?view=actions');
   await button(page, 'Audit: All audits').click();
+  await expect(button(dialog(page), /^Medicines storage/)).toBeVisible();
   await dialog(page).getByRole('searchbox').fill('fire');
+  await expect(button(dialog(page), /^Medicines storage/)).toBeHidden();
   await button(dialog(page), /^Fire doors/).click();
   await expect(page.getByRole('tab', { name: /^Verified/ })).toHaveText('Verified1');
   await expect(page.getByRole('tab', { name: /^Outstanding/ })).toHaveText('Outstanding0');
