@@ -3,14 +3,15 @@ import { completionBlockers, type AuditItem, type Result } from '@hqms/domain/au
 import type { Id } from '@hqms/domain/records';
 import type { AuditWrites } from '../../../services/audits';
 import { isRefusal, type Workspace } from '../../../services/core';
+import { takingTurns } from '../../../sync/turns';
 import { inReadingOrder, nextAmong, sectionKey, type Section } from './outline';
 import { RoundView, type Step } from './view';
 
 /** What a tap or a key does. It reads records when it acts, so no control redraws to stay current. */
 export class RoundController {
   readonly view = new RoundView();
-  /** An answer shows before it is stored, and only then becomes a step. Undo waits, or it would take the one before. */
-  private underWay: Promise<unknown> = Promise.resolve();
+  /** Taps can outrun the disk. Each waits for those before it, so that Undo retraces them exactly. */
+  private readonly inTurn = takingTurns();
 
   constructor(
     readonly auditId: Id,
@@ -63,31 +64,27 @@ export class RoundController {
 
   /** Resolves to whether the item now has that answer. Leaving a finding that has actions asks first. */
   answer(item: AuditItem, result: Result, { withdrawActions = false } = {}): Promise<boolean> {
-    const from = this.item(item.id)?.result ?? item.result;
     this.touch(item.id);
-    return this.track(
-      this.write(item, result, withdrawActions, false).then((isStored) => {
-        if (isStored && from !== result) this.remember({ itemIds: [item.id], from, to: result });
-        return isStored;
-      }),
-    );
+    return this.inTurn(async () => {
+      const from = this.item(item.id)?.result ?? item.result;
+      const isStored = await this.write(item, result, withdrawActions, false);
+      if (isStored && from !== result) this.remember({ itemIds: [item.id], from, to: result });
+      return isStored;
+    });
   }
 
   /** Resolves to how many items it marked. */
-  async markRestNa(section: Section): Promise<number> {
-    const rest = this.items().filter((item) => item.section === section && item.result === 'pending');
-    await this.writes.answerAll(rest, 'pending', 'na');
-    if (rest.length > 0) this.remember({ itemIds: rest.map(({ id }) => id), from: 'pending', to: 'na' });
-    return rest.length;
+  markRestNa(section: Section): Promise<number> {
+    return this.inTurn(async () => {
+      const rest = this.items().filter((item) => item.section === section && item.result === 'pending');
+      await this.writes.answerAll(rest, 'pending', 'na');
+      if (rest.length > 0) this.remember({ itemIds: rest.map(({ id }) => id), from: 'pending', to: 'na' });
+      return rest.length;
+    });
   }
 
   undo({ withdrawActions = false } = {}): Promise<void> {
-    return this.track(this.underWay.then(() => this.takeBack(withdrawActions)));
-  }
-
-  private track<T>(work: Promise<T>): Promise<T> {
-    this.underWay = Promise.allSettled([this.underWay, work]).then(() => undefined);
-    return work;
+    return this.inTurn(() => this.takeBack(withdrawActions));
   }
 
   /** An item that a colleague has answered otherwise in the meantime is left alone. */
