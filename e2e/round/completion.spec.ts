@@ -1,4 +1,4 @@
-import { button, dialog, expect, expectAccessible, shown, signIn, test, textbox } from '../support';
+import { button, dialog, expect, expectAccessible, PHONE, shown, signIn, test, textbox } from '../support';
 import { addAction, answer, complete, inSections, option, row } from './steps';
 
 test('acceptance check 2: completing an audit', async ({ page, hospital }) => {
@@ -114,4 +114,20 @@ test('a manager reads the checklist and can change nothing', async ({ page, hosp
   await expect(option(page, 2, 'N/A')).toHaveCount(0);
   await expect(button(page, 'Complete')).toHaveCount(0);
   await expect(button(page, 'Add photo')).toHaveCount(0);
+});
+
+test('the last item is brought clear of the dock when it is in the way', async ({ page, hospital }) => {
+  const { id, items } = await hospital.startAudit(inSections(20, 10));
+  for (const item of items.slice(0, -1)) {
+    await hospital.officer.patch(`/audit-items/${item.id}`, { version: 1, result: 'compliant' });
+  }
+  await page.setViewportSize(PHONE);
+  await signIn(page, 'officer', `audits/${id}/round`);
+  await button(page, 'Complete').click();
+  await expect
+    .poll(async () => {
+      const last = (await row(page, 20).boundingBox())!;
+      return (await shown(page, /^Cannot complete yet/).boundingBox())!.y - (last.y + last.height);
+    })
+    .toBeGreaterThan(0);
 });

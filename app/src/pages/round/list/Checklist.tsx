@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem, type ViewToken } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, useFloatingGap } from '../../../components';
 import { TypingScrollView } from '../../../device/keyboard';
 import { useOfParts } from '../../../services/audits';
@@ -18,10 +18,20 @@ const LEAD_IN = 96;
 const NO_ANCHORING = { disabled: true };
 const SOME_OF_IT = { itemVisiblePercentThreshold: 30, minimumViewTime: 100 };
 
-const keyOf = (line: Line): string => line.key;
-const kindOf = (line: Line): string => line.kind;
-const drawLine: ListRenderItem<Line> = ({ item }) =>
-  item.kind === 'item' ? <ItemRow id={item.key} /> : <SectionHeading section={item.section} />;
+/** A row rather than padding, which `scrollToIndex` never scrolls into: the last item would stay under the dock. */
+const END = { kind: 'end', key: 'end' } as const;
+type Row = Line | typeof END;
+
+function DockRoom(): ReactElement {
+  return <View style={{ height: useFloatingGap() + DOCK_CLEARANCE }} />;
+}
+
+const keyOf = (row: Row): string => row.key;
+const kindOf = (row: Row): string => row.kind;
+const drawLine: ListRenderItem<Row> = ({ item }) => {
+  if (item.kind === 'end') return <DockRoom />;
+  return item.kind === 'item' ? <ItemRow id={item.key} /> : <SectionHeading section={item.section} />;
+};
 
 export function Checklist(): ReactElement {
   const { controller } = useRound();
@@ -42,9 +52,9 @@ interface LinesProps {
 const Lines = memo(function Lines({ lines, only }: LinesProps): ReactElement {
   const { t } = useTranslation();
   const { view } = useRound().controller;
-  const list = useRef<FlashListRef<Line>>(null);
+  const list = useRef<FlashListRef<Row>>(null);
   const [isLoaded, setLoaded] = useState(false);
-  const paddingBottom = useFloatingGap() + DOCK_CLEARANCE;
+  const rows = useMemo(() => (lines.length > 0 ? [...lines, END] : []), [lines]);
 
   const reached = useRef<ViewState['target']>(null);
   useEffect(() => {
@@ -63,8 +73,8 @@ const Lines = memo(function Lines({ lines, only }: LinesProps): ReactElement {
   }, [view, lines, only, isLoaded]);
 
   const followSection = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<Line>[] }) => {
-      const shown = viewableItems.map(({ item }) => item.section);
+    ({ viewableItems }: { viewableItems: ViewToken<Row>[] }) => {
+      const shown = viewableItems.flatMap(({ item }) => (item.kind === 'end' ? [] : [item.section]));
       if (shown.length > 0 && !shown.some((section) => section === view.state.section))
         view.set({ section: shown[0] });
     },
@@ -74,7 +84,7 @@ const Lines = memo(function Lines({ lines, only }: LinesProps): ReactElement {
   return (
     <FlashList
       ref={list}
-      data={lines}
+      data={rows}
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={drawLine}
@@ -91,7 +101,6 @@ const Lines = memo(function Lines({ lines, only }: LinesProps): ReactElement {
           hint={t('round.nothingPendingHint')}
         />
       }
-      contentContainerStyle={{ paddingBottom }}
       style={styles.list}
     />
   );
