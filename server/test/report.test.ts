@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startHospital, type Hospital } from './support';
-import { closedAudit, pdfText } from './support/surveyor';
+import { closedAudit, pdfPages, pdfText } from './support/surveyor';
 
 let hospital: Hospital;
 beforeAll(
@@ -57,7 +57,7 @@ describe('the report', () => {
 
     expect(reply.body.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(audit.photos.length);
     expect(await reportOf(audit.id, '?language=es')).toMatch(
-      /75,0%.*Hallazgo 1 · Mayor.*Verificada por Olga Officer/,
+      /75,0%.*Hallazgo 1 · Mayor.*Verificada por Olga Officer.*No cumple/,
     );
   });
 
@@ -68,6 +68,40 @@ describe('the report', () => {
     expect(await reportOf(id)).toMatch(/Draft.*100.0% Provisional score/);
     await hospital.officer.verb(`/audits/${id}`, 'complete');
     expect(await reportOf(id)).not.toMatch(/Draft|Provisional|Fingerprint/);
+  });
+
+  test('of a cancelled audit says so, and gives no score', async () => {
+    const { id } = await hospital.answeredAudit(['compliant', 'nonCompliant'], questions());
+    await hospital.officer.verb(`/audits/${id}`, 'cancel', { reason: 'Ward shut' });
+    const text = await reportOf(id);
+    expect(text).toMatch(/Audit report · Cancelled.*Ward shut.*No score/);
+    expect(text).not.toMatch(/Draft|Provisional|50\.0/);
+  });
+
+  test('sets each section’s score beside the previous one', async () => {
+    const { officer, standard } = hospital;
+    const storage = { title: 'Storage', standardId: standard.id, questions: questions() };
+    const plan = { questions: undefined, checklistId: (await officer.post('/checklists', storage)).id };
+    const first = await hospital.answeredAudit(['nonCompliant', 'compliant', 'na', 'na'], 0, plan);
+    await officer.verb(`/audits/${first.id}`, 'complete');
+    const second = await hospital.answeredAudit(['compliant', 'compliant', 'compliant', 'na'], 0, plan);
+    expect(await reportOf(second.id)).toContain('Security 2 0 0 100.0 50.0 Stock 1 0 1 100.0 –');
+  });
+
+  test('lists every item on a page that names its section, an added finding with its own', async () => {
+    const many = Array.from({ length: 90 }, (_, index) => {
+      const section = `Room ${Math.floor(index / 7)}.`;
+      return { section, question: `Check ${index} of ${section.toLowerCase()}` };
+    });
+    const { id } = await hospital.startAudit(many);
+    await hospital.officer.post('/audit-items', { auditId: id, section: 'Room 0.', question: 'Added' });
+    const pages = await pdfPages(await hospital.officer.get(`/audits/${id}/report.pdf`));
+    const lists = pages.map((page) => page.replace(/Scores by section.*(?=Findings and)/, ''));
+    const rooms = (text: string, word: RegExp) =>
+      new Set(Array.from(text.matchAll(word), (match) => match[1]));
+    expect(lists.length).toBeGreaterThan(2);
+    for (const page of lists) expect(rooms(page, /Room (\d+)\./g)).toEqual(rooms(page, /room (\d+)\./g));
+    expect(lists.join(' ')).toContain('Check 6 of room 0. Pending 91 Added');
   });
 
   test('prints accented Latin, Greek and Cyrillic, and marks what it cannot', async () => {
@@ -93,7 +127,7 @@ describe('the report', () => {
     const long = [`${'W'.repeat(9_990)} ENDONE`, `${'word '.repeat(1_990)}ENDTWO`];
     const { id } = await hospital.answeredAudit(
       ['compliant', 'nonCompliant', 'na'],
-      [markup, ...long].map((question) => ({ question })),
+      [markup, ...long].map((question, index) => ({ question, section: ['a\n'.repeat(90), long[1]][index] })),
     );
     const text = await reportOf(id);
     for (const words of [markup, 'ENDONE', 'ENDTWO']) expect(text).toContain(words);

@@ -8,11 +8,13 @@ if (!('Iterator' in globalThis))
     Iterator: { prototype: Object.getPrototypeOf(Object.getPrototypeOf([].values())) },
   });
 
-/** A PDF's text, with each run of white space as one space. */
-export async function pdfText(pdf: Uint8Array) {
+/** Each page's text, with each run of white space as one space. */
+export async function pdfPages(pdf: Uint8Array) {
   const { text } = await extractText(new Uint8Array(pdf));
-  return text.join(' ').replace(/\s+/g, ' ');
+  return text.map((page) => page.replace(/\s+/g, ' '));
 }
+
+export const pdfText = async (pdf: Uint8Array) => (await pdfPages(pdf)).join(' ');
 
 let shade = 0;
 

@@ -16,7 +16,16 @@ export type Fact = [label: string, value: string | Content[] | null];
 export function table(widths: number[], wide: number, body: TableCell[][], headerRows = 0): Content {
   const taken = widths.reduce((sum, width) => sum + width, (widths.length + 1) * 2 * CELL_PADDING);
   const all = [...widths.slice(0, wide), WIDTH - taken, ...widths.slice(wide)];
-  return { layout: RULED, table: { widths: all, body, headerRows, dontBreakRows: true } };
+  return {
+    layout: RULED,
+    table: {
+      widths: all,
+      body,
+      headerRows,
+      keepWithHeaderRows: Math.min(headerRows, 1),
+      dontBreakRows: true,
+    },
+  };
 }
 
 /** Rows of a label and its value. Those with no value are left out. */

@@ -6,7 +6,7 @@ import { checklist } from './checklist';
 import { findings } from './findings';
 import { penFor, type Pen, type ReportSource } from './pen';
 import { INK, MARGIN, TYPE, WIDTH } from './style';
-import { conclusion, details, isDraft, scoreBox, sealBox, sectionScores, titleBlock } from './summary';
+import { conclusion, details, scoreBox, sealBox, sectionScores, stampOf, titleBlock } from './summary';
 import { TYPEFACE } from './typeface';
 
 // Users' text only ever becomes a `text` node. These make sure that nothing else could be fetched anyway.
@@ -32,13 +32,14 @@ function footer({ organisation, seal, today }: ReportSource, pen: Pen, page: num
 function header(source: ReportSource, pen: Pen, page: number): Content {
   if (page === 1) return { canvas: [{ type: 'rect', x: 0, y: 0, w: 596, h: 8, color: INK.accent }] };
   const { audit } = source;
-  const parts = [isDraft(source) && pen.words.draft, audit.title, pen.name(audit.departmentId)];
+  const parts = [stampOf(source, pen), audit.title, pen.name(audit.departmentId)];
   const text = pen.text(parts.filter(Boolean).join(' · '), TYPE.small);
   return { ...text, margin: [MARGIN, 26, MARGIN, 0] };
 }
 
 function definitionOf(source: ReportSource, words: Words): TDocumentDefinitions {
   const pen = penFor(source, words);
+  const stamp = stampOf(source, pen);
   const title = titleBlock(source, pen);
   const body = [
     details(source, pen),
@@ -60,9 +61,7 @@ function definitionOf(source: ReportSource, words: Words): TDocumentDefinitions 
     defaultStyle: { font: 'Roboto', fontSize: 9.5, lineHeight: 1.15, color: INK.text },
     // pdfmake takes bytes too, though its types name only data addresses, which it is slow to read.
     images: Object.fromEntries(source.photos) as unknown as TDocumentDefinitions['images'],
-    watermark: isDraft(source)
-      ? { text: words.draft, color: INK.muted, opacity: 0.08, bold: true }
-      : undefined,
+    watermark: stamp ? { text: stamp, color: INK.muted, opacity: 0.08, bold: true } : undefined,
     header: (page) => header(source, pen, page),
     footer: (page, pages) => footer(source, pen, page, pages),
     content: [...title, ...notice, ...body],

@@ -9,11 +9,19 @@ import { INK, RESULT_INK, scoreInk, TYPE } from './style';
 const RIGHT: Style = { alignment: 'right' };
 const SCORED: Result[] = ['compliant', 'nonCompliant', 'na'];
 
-export const isDraft = ({ audit }: ReportSource): boolean => audit.completedAt === null;
+const isCancelled = ({ audit }: ReportSource): boolean => audit.status === 'cancelled';
+
+const isDraft = (source: ReportSource): boolean => source.audit.completedAt === null && !isCancelled(source);
+
+/** What every page of an unfinished audit's report is marked with. */
+export function stampOf(source: ReportSource, { words }: Pen): string | null {
+  if (isCancelled(source)) return words.statuses.cancelled;
+  return isDraft(source) ? words.draft : null;
+}
 
 export function titleBlock(source: ReportSource, pen: Pen): Content[] {
   const { words } = pen;
-  const kind = isDraft(source) ? `${words.report} · ${words.draft}` : words.report;
+  const kind = [words.report, stampOf(source, pen)].filter(Boolean).join(' · ');
   return [
     pen.text(source.organisation.name, { fontSize: 12, bold: true }),
     pen.text(kind, { ...TYPE.muted, margin: [0, 0, 0, 12] }),
@@ -66,21 +74,23 @@ export function scoreBox(source: ReportSource, pen: Pen): Content {
   return box([{ columns }, pen.text(footnote, { ...TYPE.small, marginTop: 8 })], INK.wash);
 }
 
-export function sectionScores({ items }: ReportSource, pen: Pen): Content[] {
+export function sectionScores(source: ReportSource, pen: Pen): Content[] {
   const { words } = pen;
-  const sections = [...sectionTallies(items)];
-  if (sections.every(([section]) => section === null)) return [];
+  const sections = [...sectionTallies(source.items)];
+  if (isCancelled(source) || sections.every(([section]) => section === null)) return [];
   const head = [
     pen.text(words.section, TYPE.small),
     ...SCORED.map((result) => pen.text(words.results[result], { ...TYPE.small, ...RIGHT })),
-    pen.text(words.score, { ...TYPE.small, ...RIGHT }),
+    ...[words.score, words.previousScore].map((label) => pen.text(label, { ...TYPE.small, ...RIGHT })),
   ];
+  const before = new Map(source.previous?.sections.map(({ section, score }) => [section, score]));
   const rows = sections.map(([section, tally]) => [
     pen.text(section ?? words.noSection),
     ...SCORED.map((result) => pen.text(`${tally[result]}`, RIGHT)),
     pen.text(pen.score(scoreOf(tally)), { ...RIGHT, bold: true, color: scoreInk(scoreOf(tally)) }),
+    pen.text(pen.score(before.get(section) ?? null), { ...RIGHT, ...TYPE.muted }),
   ]);
-  return [pen.text(words.sections, TYPE.heading), table([50, 58, 30, 46], 0, [head, ...rows], 1)];
+  return [pen.text(words.sections, TYPE.heading), table([50, 58, 30, 46, 40], 0, [head, ...rows], 1)];
 }
 
 export function conclusion({ audit }: ReportSource, pen: Pen): Content[] {

@@ -25,6 +25,7 @@ export const en = {
   },
   score: 'Score',
   provisionalScore: 'Provisional score',
+  previousScore: 'Previous',
   noScore: 'No score',
   lastTime: (score: string, day: string): string => `Previous audit: ${score} (${day})`,
   formula: 'Score = compliant ÷ (compliant + non-compliant) × 100.',
