@@ -3,6 +3,7 @@ export * from './base/Card';
 export * from './base/Fact';
 export * from './base/Icon';
 export * from './base/IconWell';
+export * from './base/Island';
 export * from './base/Notice';
 export * from './base/Passage';
 export * from './base/Pill';

@@ -2,6 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { colors, tones, type Tone } from '../../theme';
+import { Island } from '../base/Island';
 import { RowText } from '../base/Text';
 import { clampShare } from './ProgressBar';
 
@@ -21,12 +22,18 @@ export const Ring = memo(function Ring(props: RingProps): ReactElement {
   const { value, label, caption, tone = 'accent', size = 116, children = label } = props;
   const fontSize = Math.round(size / Math.max(5, label.length * 0.95));
   return (
-    <View accessible style={[styles.ring, { width: size, height: size, padding: thicknessAt(size) + 2 }]}>
+    <View accessible style={{ width: size, height: size }}>
       <Arc share={clampShare(value)} tone={tone} size={size} />
-      <RowText variant="figure" maxFontSizeMultiplier={1.1} style={{ fontSize, lineHeight: fontSize * 1.2 }}>
-        {children}
-      </RowText>
-      {caption !== undefined && <Caption text={caption} />}
+      <Island style={[styles.middle, { padding: thicknessAt(size) + 2 }]}>
+        <RowText
+          variant="figure"
+          maxFontSizeMultiplier={1.1}
+          style={{ fontSize, lineHeight: fontSize * 1.2 }}
+        >
+          {children}
+        </RowText>
+        {caption !== undefined && <Caption text={caption} />}
+      </Island>{' '}
     </View>
   );
 });
@@ -70,7 +77,7 @@ const Caption = memo(function Caption({ text }: { text: string }): ReactElement 
 });
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
+  middle: { alignItems: 'center', justifyContent: 'center' },
   drawing: { position: 'absolute', top: 0, left: 0, transform: [{ rotate: '-90deg' }] },
   caption: { fontSize: 11, lineHeight: 14 },
 });

@@ -2,8 +2,8 @@ import type { CorrectiveAction } from '@hqms/domain/actions';
 import { completionBlockers, type AuditItem } from '@hqms/domain/audits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Dock, IconButton, useFloatingGap } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Button, Dock, IconButton, Island, useFloatingGap } from '../../../components';
 import { useOfParts } from '../../../services/audits';
 import { size, useLayout } from '../../../theme';
 import { useRound, useView } from '../state/context';
@@ -25,11 +25,11 @@ export function RoundDock(): ReactElement {
   const hasPending = useOfParts(auditId, (...parts) => countBlockers(...parts).some(Boolean), [], LATE);
   const hasNote = !isPhone || (wasRefused && hasPending);
   return (
-    <View style={[styles.dock, { bottom }]}>
+    <Island style={[styles.dock, { bottom }]}>
       <Dock note={hasNote && <Note wasRefused={wasRefused} />}>
         <Buttons hasPending={hasPending} />
       </Dock>
-    </View>
+    </Island>
   );
 }
 
@@ -76,6 +76,6 @@ function Buttons({ hasPending }: { hasPending: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dock: { position: 'absolute', left: 0, right: 0 },
+  dock: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   undo: { width: size.control, height: size.control },
 });

@@ -1,3 +1,4 @@
+import type { AuditItem } from '@hqms/domain/audits';
 import type { Id } from '@hqms/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { Icon, type IconName, Pressable, RowText } from '../../../components';
 import { useOfItem } from '../../../services/audits';
 import { colors, radius, size, tones } from '../../../theme';
 import { useRound } from '../state/context';
+import { LATE } from '../state/progress';
 import { ResultPill } from './ResultPill';
 
 const ANSWERS = ['compliant', 'nonCompliant', 'na'] as const;
@@ -47,7 +49,10 @@ interface AnswerButtonProps {
 
 function AnswerButton({ id, answer, label, isTabStop }: AnswerButtonProps): ReactElement {
   const { controller } = useRound();
-  const isChosen = useOfItem(id, (item) => item.result === answer, [answer]) ?? false;
+  const isGiven = (item: AuditItem): boolean => item.result === answer;
+  const isChosen = useOfItem(id, isGiven, [answer]) ?? false;
+  // The colours need no layout, and show with the tap. The icon comes as the button springs back.
+  const hasIcon = useOfItem(id, isGiven, [answer], LATE);
   function choose(): void {
     const item = controller.item(id);
     if (item) controller.answer(item, answer).catch(controller.report);
@@ -61,7 +66,7 @@ function AnswerButton({ id, answer, label, isTabStop }: AnswerButtonProps): Reac
       onPress={choose}
       style={[styles.answer, widths[answer], isChosen && fills[answer]]}
     >
-      {isChosen && <Icon name={ICONS[answer]} size={18} color={colors.onPrimary} filled />}
+      {isChosen && hasIcon && <Icon name={ICONS[answer]} size={18} color={colors.onPrimary} filled />}
       <RowText variant="label" centred style={[styles.label, isChosen && styles.chosen]}>
         {label}
       </RowText>

@@ -1,11 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, Pressable, Inline, RowText, ProgressBar } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { Card, Pressable, Inline, Island, RowText, ProgressBar } from '../../../components';
 import { colors, radius, size, space } from '../../../theme';
 import { useRound, useView } from '../state/context';
 import type { Section } from '../state/outline';
 import { countsIn, fractionOf, LATE, useProgress, useSectionName, useSections } from '../state/progress';
+
+/** Room for a digit of a count, at the largest that it is drawn. */
+const DIGIT_WIDTH = 9;
 
 /** Each section's progress. A tap goes to it. */
 export function SectionRail(): ReactElement | null {
@@ -49,9 +52,13 @@ const SectionButton = memo(function SectionButton(props: SectionButtonProps): Re
         <RowText variant="label" color={colors.text} numberOfLines={2} style={styles.name}>
           {name}
         </RowText>
-        <RowText variant="caption">
-          <Count section={section} />
-        </RowText>
+        <View style={[styles.count, { width: `${total}/${total}`.length * DIGIT_WIDTH }]}>
+          <Island style={styles.digits}>
+            <RowText variant="caption" maxFontSizeMultiplier={1.2}>
+              <Count section={section} />
+            </RowText>
+          </Island>
+        </View>
       </Inline>
       <ProgressBar value={answered / total} tone={answered === total ? 'good' : 'accent'} />
     </Pressable>
@@ -72,5 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   current: { backgroundColor: colors.accentWash },
+  count: { alignSelf: 'stretch' },
+  digits: { alignItems: 'flex-end', justifyContent: 'center' },
   name: { flexShrink: 1 },
 });
