@@ -64,3 +64,26 @@ test('a report is exported offline, and its chart keeps the place of a week with
     /^\ufeffdate,department,score\r\n([\d-]+,Ward 4,100\r\n){3}$/,
   );
 });
+
+test('a month that two departments share counts once in the overall row', async ({ page, hospital }) => {
+  const { officer, staff, engineer, pharmacy, ward, admin } = hospital;
+  hospital.server.setNow(Date.now());
+  await admin.patch(`/users/${engineer.id}`, {
+    version: (await admin.get(`/users/${engineer.id}`)).version,
+    departmentIds: [pharmacy.id],
+  });
+  const { id: programId } = await officer.post('/training-programs', {
+    title: 'Hand hygiene',
+    validityMonths: 12,
+    passMark: 80,
+    questions: [{ text: 'Wash first?', options: ['No', 'Yes'], correctIndex: 1 }],
+  });
+  const dueDate = hospital.today();
+  await officer.post('/training-assignments', { programId, dueDate, userIds: [staff.id, engineer.id] });
+
+  await signIn(page, 'officer', 'reports');
+  await page.getByRole('tab', { name: 'Training completion' }).click();
+  for (const name of [ward.name, pharmacy.name, 'Overall']) {
+    await expect(page.getByRole('row', { name: `${name} 1 0.0%` })).toBeVisible();
+  }
+});

@@ -29,8 +29,9 @@ const VALUE_COLUMNS: Record<Metric, string> = {
   'equipment-uptime': 'uptime',
 };
 
-/** Their rows are months already. */
-const MONTHLY: readonly Metric[] = ['training-completion', 'equipment-uptime'];
+/** Its rows are departments' months, and not single records. */
+export const isMonthly = (metric: Metric): boolean =>
+  metric === 'training-completion' || metric === 'equipment-uptime';
 
 const NEXT_STEP: Record<Grain, (date: Day) => Day> = {
   day: (date) => addDays(date, 1),
@@ -47,7 +48,7 @@ function valueOf(samples: readonly Sample[]): number | null {
 
 function grainOf(metric: Metric, { from, to }: Period): Grain {
   const days = daysBetween(from, to) + 1;
-  if (MONTHLY.includes(metric) || days > 120) return 'month';
+  if (isMonthly(metric) || days > 120) return 'month';
   return days > 31 ? 'week' : 'day';
 }
 

@@ -1,4 +1,4 @@
-import type { Metric, Report } from '@hqms/domain/reports';
+import { isMonthly, type Metric, type Report } from '@hqms/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,8 +38,8 @@ export function SummaryTable({ metric, report }: SummaryTableProps): ReactElemen
   const { t } = useTranslation();
   const format = useFormat();
   const figure = useFigure(metric);
-  // Rows of uptime are departments' months, which do not add up.
-  const total = metric === 'equipment-uptime' ? report.trend.length : report.rows.length;
+  // Departments share their months, so those do not add up.
+  const total = isMonthly(metric) ? report.trend.length : report.rows.length;
   return (
     <Card title={t('reports.summary')}>
       <View role="table" aria-label={t('reports.summary')}>
