@@ -123,7 +123,10 @@ test('an engineer takes equipment down and repairs it, all offline, without conf
   await context.setOffline(true);
 
   await button(page, 'Start work').click();
+  await expect(button(page, 'Cancel order')).toBeEnabled();
   await button(page, 'Mark down').click();
+  await expect(button(page, 'Cancel order')).toBeDisabled();
+  await expect(shown(page, /^The equipment is down\. Complete this order/)).toBeVisible();
   await expect(shown(page, /so far$/)).toBeVisible();
   await button(page, 'Log work').click();
   await textbox(page, 'Parts used').fill('Battery');

@@ -171,6 +171,20 @@ describe('equipment that is down', () => {
     expect(await statusOf(id)).toBe('inService');
   });
 
+  it('cannot be repaired before it went down, which would erase its downtime', async () => {
+    const { id } = await register();
+    const order = await request(id);
+    h.server.setNow('2025-03-01T10:00:30Z');
+    await onEquipment(id, 'mark-down');
+    h.server.setNow('2025-03-01T18:00:00Z');
+    const complete = (completedAt: string) =>
+      onOrder(order.id, 'complete', { workNote: 'Done', completedAt });
+
+    await expect(complete('2025-03-01T09:59:00Z')).rejects.toThrow('completedBeforeDowntime');
+    expect(await statusOf(id)).toBe('down');
+    expect((await complete('2025-03-01T10:00:00Z')).status).toBe('completed');
+  });
+
   it('keeps both spells when it goes down twice under one order', async () => {
     const { id } = await register();
     await request(id);

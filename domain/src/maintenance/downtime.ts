@@ -40,6 +40,16 @@ export function requireSoundDowntime({ downtimeStart, downtimeEnd, earlierDownti
   if (downtimeEnd !== null && downtimeEnd < downtimeStart) refuseField('downtimeEnd', 'endBeforeStart');
 }
 
+const minuteOf = (instant: Instant): string => instant.slice(0, 16);
+
+/** Completing ends running downtime, so an earlier time would erase it. People give times to the minute. */
+export function requireDowntimeBegunBy({ downtimeStart, downtimeEnd }: Downtime, completedAt: Instant): void {
+  if (downtimeStart === null || downtimeEnd !== null) return;
+  if (minuteOf(completedAt) < minuteOf(downtimeStart)) {
+    refuseField('completedAt', 'completedBeforeDowntime');
+  }
+}
+
 /** Downtime that has not ended counts until `now`. */
 export function spellsOf({ downtimeStart, downtimeEnd, earlierDowntime }: Downtime, now: Instant): Spell[] {
   if (downtimeStart === null) return earlierDowntime;

@@ -4,7 +4,12 @@ import type { Person } from '../people';
 import { newRecord, withChanges, type Occasion } from '../records';
 import { pastInstant } from '../validation/past';
 import { canTakeOrders, mayMaintain } from './access';
-import { requireSoundDowntime, withDowntimeEnded, withDowntimeRunning } from './downtime';
+import {
+  requireDowntimeBegunBy,
+  requireSoundDowntime,
+  withDowntimeEnded,
+  withDowntimeRunning,
+} from './downtime';
 import type { Completion, NewOrder, OrderEdit } from './schemas';
 import { isOpenRepair, requireNotRetired, requireOpenOrder } from './states';
 import type { Asset, Criticality, Equipment, WorkOrder } from './types';
@@ -94,6 +99,7 @@ export function completeOrder(order: WorkOrder, input: Completion, asset: Asset,
   const completedAt = input.completedAt
     ? pastInstant('completedAt', input.completedAt, occasion.now)
     : occasion.at;
+  if (input.completedAt) requireDowntimeBegunBy(logged, completedAt);
   const completed: WorkOrder = {
     ...withDowntimeEnded(logged, completedAt),
     status: 'completed',

@@ -9,4 +9,5 @@ export const maintenanceCodes = {
     'The equipment is down. Complete this order, or return the equipment to service first.',
   notAMaintainer: 'Choose an engineer or an administrator.',
   overlapsEarlierDowntime: 'This cannot be before the end of the order’s earlier downtime.',
+  completedBeforeDowntime: 'This is before the downtime began. Correct one of the two times.',
 } as const;

@@ -11,4 +11,5 @@ export const maintenance: Record<ErrorCodeOf<'maintenance'>, string> = {
     'El equipo está fuera de servicio. Complete esta orden o devuélvalo antes al servicio.',
   notAMaintainer: 'Elija a un técnico o un administrador.',
   overlapsEarlierDowntime: 'No puede ser anterior al final de la parada previa de esta orden.',
+  completedBeforeDowntime: 'Es anterior al inicio de la parada. Corrija una de las dos horas.',
 };

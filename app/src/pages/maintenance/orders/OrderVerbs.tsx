@@ -1,10 +1,18 @@
-import { canTakeOrders, type Equipment, type WorkOrder } from '@hqms/domain/maintenance';
+import { refusalOf } from '@hqms/domain/errors';
+import {
+  cancelOrder,
+  canTakeOrders,
+  isOpenOrder,
+  type Equipment,
+  type WorkOrder,
+} from '@hqms/domain/maintenance';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, Picker, ReasonDialog, useAttempt } from '../../../components';
+import { Button, ButtonRow, Picker, ReasonDialog, Text, useAttempt } from '../../../components';
+import { useProblemText } from '../../../locales';
 import { useAppNavigation } from '../../../navigation';
-import { usePeople } from '../../../services/core';
-import { useEquipmentWrites, useOrderWrites } from '../../../services/maintenance';
+import { useHeldChildren, useOccasion, usePeople } from '../../../services/core';
+import { orderResource, useEquipmentWrites, useOrderWrites } from '../../../services/maintenance';
 
 interface OrderVerbsProps {
   order: WorkOrder;
@@ -21,6 +29,11 @@ export function OrderVerbs({ order, equipment }: OrderVerbsProps): ReactElement 
   const [asking, setAsking] = useState<{ for: 'assign' | 'cancel'; seen: WorkOrder }>();
   const onClose = (): void => setAsking(undefined);
   const { id } = order;
+  const problemText = useProblemText();
+  const occasion = useOccasion();
+  const orders = useHeldChildren(orderResource, equipment.id).filter(isOpenOrder);
+  const refusal = refusalOf(() => cancelOrder(order, { equipment, orders }, occasion()));
+  const whyNotCancel = refusal ? problemText(refusal) : null;
 
   return (
     <>
@@ -61,9 +74,12 @@ export function OrderVerbs({ order, equipment }: OrderVerbsProps): ReactElement 
         <Button
           label={t('maintenance.verbs.cancel')}
           variant="quiet"
+          disabledReason={whyNotCancel}
+          hideReason
           onPress={() => setAsking({ for: 'cancel', seen: order })}
         />
       </ButtonRow>
+      {whyNotCancel && <Text variant="caption">{whyNotCancel}</Text>}
       {asking?.for === 'assign' && (
         <Picker
           title={t('maintenance.fields.assignee')}
