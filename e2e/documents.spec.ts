@@ -211,3 +211,36 @@ test('a conflict over a draft’s page order shows both orders', async ({ page, 
     .poll(() => hospital.admin.get(path))
     .toMatchObject({ changeNote: 'Theirs', fileIds: fileIds.reverse() });
 });
+
+test('My work says all that a document waits for', async ({ page, hospital }) => {
+  const { id, currentVersionId } = await approvedDocument(hospital.officer);
+  await newVersion(hospital.officer, id, ['submit']);
+  await signIn(page, 'admin');
+  const row = button(page, /^Cold chain policy/);
+  await expect(shown(page, '2 waiting')).toBeVisible();
+  await expect(row).toHaveText(/Medicines · New version in reviewTo approve and acknowledge$/);
+
+  await hospital.admin.post('/acknowledgements', { versionId: currentVersionId });
+  await page.reload();
+  await expect(row).toHaveText(/To approve$/);
+});
+
+test('a folder typed in another case is the same folder, unless its only document renames it', async ({
+  page,
+  hospital,
+}) => {
+  const folders = async () => (await hospital.officer.get('/document-folders')).items;
+  await newDocument(hospital.officer);
+  await signIn(page, 'officer', 'documents');
+  await expect(button(page, 'Clinical, 1 document')).toBeVisible();
+  await button(page, 'New document').click();
+  await textbox(page, 'Title').fill('Visiting hours');
+  await textbox(page, 'Folder').fill('clinical/wards');
+  await button(page, 'Save').click();
+  await expect.poll(folders).toMatchObject([{ folder: 'Clinical/Medicines' }, { folder: 'Clinical/wards' }]);
+
+  await button(page, 'Edit').click();
+  await textbox(page, 'Folder').fill('Clinical/Wards');
+  await button(page, 'Save').click();
+  await expect.poll(folders).toMatchObject([{ folder: 'Clinical/Medicines' }, { folder: 'Clinical/Wards' }]);
+});

@@ -4,6 +4,7 @@ import { by, cast, refusal, ward } from '../../test/hospital';
 import { oversees } from '../records';
 import {
   acknowledgeVersion,
+  amongFolders,
   approveVersion,
   createDocument,
   draftVersion,
@@ -43,6 +44,15 @@ test('a folder counts all that lies below it, and no neighbour with a longer nam
     'Safety 1',
   ]);
   expect(subfolders(counts, 'Clinical')).toEqual([{ folder: 'Clinical/Medicines', count: 3 }]);
+});
+
+test.each([
+  ['clinical / PEDIATRIE / Doses', 'Clinical/Pédiatrie/Doses'],
+  ['safety/pediatrie', 'safety/pediatrie'],
+  ['Clinical care', 'Clinical care'],
+])('the folder typed as %s is %s', (typed, stored) => {
+  const counts = ['Clinical/Pédiatrie', 'Safety', 'safety'].map((folder) => ({ folder, count: 1 }));
+  expect(amongFolders(typed, counts)).toBe(stored);
 });
 
 test('a page moves either way', () => {

@@ -17,6 +17,15 @@ export const folderNames = (path: string): string[] =>
 /** A path as it is stored: no blank names, and no spaces around the slashes. */
 export const folderPath = (typed: string): string => folderNames(typed).join('/');
 
+/** `typed` in the spelling of the folders that exist, so that case or accents do not make a twin of one. */
+export function amongFolders(typed: string, counts: readonly FolderCount[]): string {
+  return folderNames(typed).reduce((parent, name) => {
+    const path = parent ? `${parent}/${name}` : name;
+    const twins = subfolders(counts, parent).filter(({ folder }) => fold(folder) === fold(path));
+    return twins.some(({ folder }) => folder === path) ? path : (twins[0]?.folder ?? path);
+  }, '');
+}
+
 export const isInFolder = (path: string, folder: string): boolean => `${path}/`.startsWith(`${folder}/`);
 
 /** The folders directly under `parent` by name, each counting all that lies below it. The root is ''. */

@@ -15,6 +15,7 @@ export const documents = {
   approvedBy: 'Approved by {{name}} on {{day}}',
   reviewDue: 'Review due',
   acknowledgePending: 'Acknowledge pending',
+  toApproveAndAcknowledge: 'To approve and acknowledge',
   acknowledgeHint: 'Acknowledging records that you have read this version.',
   acknowledged: 'You have acknowledged this version.',
   sentBack: 'Sent back',

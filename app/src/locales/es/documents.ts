@@ -17,6 +17,7 @@ export const documents: typeof english = {
   approvedBy: 'Aprobada por {{name}} el {{day}}',
   reviewDue: 'Revisión vencida',
   acknowledgePending: 'Lectura pendiente',
+  toApproveAndAcknowledge: 'Por aprobar y confirmar',
   acknowledgeHint: 'Al confirmar queda registrado que ha leído esta versión.',
   acknowledged: 'Ya ha confirmado la lectura de esta versión.',
   sentBack: 'Devuelta',

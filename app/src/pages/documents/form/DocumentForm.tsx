@@ -1,5 +1,6 @@
 import { addMonths } from '@hqms/domain/calendar';
 import {
+  amongFolders,
   isWithdrawn,
   mayMaintainDocument,
   newDocumentSchema,
@@ -20,7 +21,7 @@ import {
 } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { useActor, useRecordSync, useToday } from '../../../services/core';
-import { useDocumentWrites } from '../../../services/documents';
+import { useDocumentWrites, useFolders } from '../../../services/documents';
 import { FolderField } from './FolderField';
 
 const MONTHS_TO_REVIEW = 12;
@@ -43,6 +44,9 @@ export function DocumentForm({ document, folder = '' }: DocumentFormProps): Reac
   const needsDepartment = !mayMaintainDocument(actor, { departmentId: null });
   const ownDepartmentId = (needsDepartment && actor.departmentIds[0]) || null;
 
+  // Without the folder that this document has to itself, whose spelling can then be corrected.
+  const folders = useFolders().filter(({ folder: path, count }) => path !== opened?.folder || count > 1);
+
   const form = useForm({
     schema: needsDepartment ? managerSchema : newDocumentSchema,
     initialValues: {
@@ -53,7 +57,8 @@ export function DocumentForm({ document, folder = '' }: DocumentFormProps): Reac
     },
     problems: useRecordSync(opened?.id).parked.find(({ target }) => target.id === opened?.id)?.error
       ?.problems,
-    async onSubmit(input) {
+    async onSubmit(values) {
+      const input = { ...values, folder: amongFolders(values.folder, folders) };
       if (opened) {
         await writes.edit(opened, input);
         navigation.goBack();
