@@ -148,6 +148,21 @@ test('a program is written and assigned to a department offline', async ({ page,
   ]);
 });
 
+test('a withdrawn document shows on its program’s form, and can be taken off', async ({ page, hospital }) => {
+  const document = await approvedDocument(hospital.officer);
+  const { id } = await addProgram(hospital, { documentId: document.id });
+  await hospital.officer.verb(`/documents/${document.id}`, 'withdraw');
+
+  await signIn(page, 'officer', `training-programs/form?id=${id}`);
+  await expect(picker(page, 'Content document')).toContainText('Cold chain policy');
+  await expect(shown(page, /^It has no approved version/)).toBeVisible();
+  await button(page, /^Clear/).click();
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await hospital.officer.get(`/training-programs/${id}`)).documentId)
+    .toBeNull();
+});
+
 test('a conflict over a correct answer shows both', async ({ page, hospital }) => {
   const { id } = await addProgram(hospital, { questions: quiz(1) });
   await signIn(page, 'officer', `training-programs/form?id=${id}`);

@@ -13,7 +13,7 @@ import {
   useForm,
 } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
-import { useAll, useRecordSync } from '../../../services/core';
+import { useAll, useRecord, useRecordSync } from '../../../services/core';
 import { documentResource } from '../../../services/documents';
 import { useTrainingWrites } from '../../../services/training';
 import { QuestionsField } from './QuestionsField';
@@ -48,7 +48,11 @@ export function ProgramForm({ program }: { program?: TrainingProgram }): ReactEl
       toast(t('common.saved'));
     },
   });
-  const documents = useAll(documentResource, { status: 'approved' }).items;
+  const approved = useAll(documentResource, { status: 'approved' }).items;
+  // One that was withdrawn since it was chosen must still show, or it could not be taken off.
+  const chosen = useRecord(documentResource, form.values.documentId).data;
+  const isUnreadable = chosen !== undefined && chosen.status !== 'approved';
+  const documents = isUnreadable ? [chosen, ...approved] : approved;
 
   return (
     <FormScreen form={form} title={t(opened ? 'training.editProgram' : 'training.newProgram')}>
@@ -57,7 +61,7 @@ export function ProgramForm({ program }: { program?: TrainingProgram }): ReactEl
         <PickerField
           label={t('training.fields.document')}
           optional
-          hint={t('training.form.documentHint')}
+          hint={t(isUnreadable ? 'training.content.unavailable' : 'training.form.documentHint')}
           options={documents.map((one) => ({ value: one.id, label: one.title, caption: one.folder }))}
           {...form.field('documentId')}
           onClear={() => form.set({ documentId: null })}
