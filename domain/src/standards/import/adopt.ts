@@ -27,7 +27,7 @@ export const clausesFrom = (items: readonly ImportedItem[], newId: () => Id): Cl
 const refKey = (ref: string | null): string => fold(ref ?? '').replace(/\s+/g, '');
 
 /** Finds an item's clause: the one that its export names, else by ref and wording, else the first with its ref. */
-export function clauseFinder(
+function clauseFinder(
   clauses: readonly Clause[],
   links: TableReading['links'],
 ): (item: ImportedItem) => Clause | undefined {

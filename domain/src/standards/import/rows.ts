@@ -2,6 +2,7 @@ import { columnReader, mergesIn } from './cells';
 import type { Columns, Sheet, SkipCode } from './types';
 import {
   EXPORT_COLUMN,
+  hasLetterOrDigit,
   isAnswer,
   isBareNumber,
   isSpreadsheetError,
@@ -27,7 +28,7 @@ export type Row =
 const skipped = (code: SkipCode): Row => ({ kind: 'skipped', code });
 
 const isWording = (cell: string): boolean =>
-  cell !== '' && !isBareNumber(cell) && !isAnswer(cell) && !isSpreadsheetError(cell);
+  hasLetterOrDigit(cell) && !isBareNumber(cell) && !isAnswer(cell) && !isSpreadsheetError(cell);
 
 /** A row without a question. Its ref is its own only when other text follows, as in `2 | Cold chain`. */
 function asHeading(cells: readonly string[], own: ItemCells): Row {
@@ -73,7 +74,7 @@ export function rowJudge(sheet: Sheet, columns: Columns, headerIndex: number): (
     if (!question && merge && merge.top < index && merge.top > headerIndex) {
       return { kind: 'continuation', guidance: cells[columns.guidance ?? -1] ?? '' };
     }
-    if (!question || isBanner(index, own.ref)) return asHeading(cells, own);
+    if (!hasLetterOrDigit(question) || isBanner(index, own.ref)) return asHeading(cells, own);
     if (question === titles[columns.question]) return skipped('rowRepeatsHeader');
     if (isSpreadsheetError(question)) return skipped('rowHasError');
     if (isBareNumber(question)) return skipped('rowIsNumber');

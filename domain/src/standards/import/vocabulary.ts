@@ -76,6 +76,9 @@ export const isTotal = (cell: string): boolean =>
 
 export const isBareNumber = (cell: string): boolean => /^[\d\s.,%/+-]+$/.test(cell) && /\d/.test(cell);
 
+/** False for an empty cell, and for a dash, a tick or a rule drawn across the table. */
+export const hasLetterOrDigit = (cell: string): boolean => /[\p{L}\p{N}]/u.test(cell);
+
 export const isSpreadsheetError = (cell: string): boolean =>
   /^#(N\/[AD]|¡?(REF|VALUE|VALOR|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!|¿?(NAME|NOMBRE)\?)$/.test(cell);
 

@@ -2,7 +2,7 @@ import { Refusal } from '@hqms/domain/errors';
 import { LIMITS } from '@hqms/domain/records';
 
 /** Rows times columns, over all sheets. One stray cell far to the right makes every row that wide. */
-export const MOST_CELLS = 5_000_000;
+const MOST_CELLS = 5_000_000;
 
 export function requireRowsWithinLimit(rows: number): void {
   if (rows > LIMITS.importRows)

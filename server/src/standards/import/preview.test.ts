@@ -105,6 +105,16 @@ describe('delimited text', () => {
     });
   });
 
+  it('takes no rule or dash for a question or a heading, and lists its row', async () => {
+    const text = 'Section,Question\n-------,--------\nStores,—\n,Bins shut\n*****,\n,Sinks clear\n,```';
+    const { items, skipped } = await preview(text);
+    expect(items).toMatchObject([
+      { section: 'Stores', question: 'Bins shut' },
+      { section: 'Stores', question: 'Sinks clear' },
+    ]);
+    expect(skipped.map(({ row }) => row)).toEqual([2, 3, 5, 7]);
+  });
+
   it('keeps a pasted column whole, commas and quotes included', async () => {
     const lines = ['Sinks are clear, clean and dry', '"Clean" stickers are dated, too'];
     for (const text of [lines.join('\n'), ['Question', ...lines].join('\n')]) {
