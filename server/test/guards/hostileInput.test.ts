@@ -25,6 +25,10 @@ const SAMPLES = ROUTES.flatMap(
   (route) => ROUTE_CASES.find((one) => one.route === route && one.may.length > 0) ?? [],
 ).map((sample) => [keyOf(sample.route), sample]);
 
+test('every route has a valid request to start from', () => {
+  expect(SAMPLES.map(([name]) => name)).toEqual(ROUTES.map(keyOf));
+});
+
 function expectAnswer({ status, body }) {
   expect(status, body?.message).toBeLessThan(500);
   if (status >= 400) expect(body).toMatchObject({ code: expect.any(String), message: expect.any(String) });
@@ -78,23 +82,14 @@ test.each(SAMPLES.filter(([, { route }]) => route.query))('%s answers an odd que
 
 test.each(SAMPLES.filter(([, { route }]) => route.path.includes(':id')))(
   '%s answers an odd id',
-  async (name, { route }) => {
-    const odd = fc.constantFrom(
-      '%00',
-      '%ff',
-      '%',
-      '..%2f..',
-      '__proto__',
-      'x'.repeat(500),
-      h.leaver.id.slice(1),
-    );
+  async (_, { route }) => {
+    const odd = ['%00', '%ff', '%', '..%2f..', '__proto__', 'x'.repeat(500), h.leaver.id.slice(1)];
     const body = route.body && { version: 1 };
-    const attempt = async (id) => {
+    for (const id of odd) {
       const reply = await send(h.admin, route, { id, body });
       expectAnswer(reply);
-      expect([400, 404]).toContain(reply.status);
-    };
-    await check(odd, 2, attempt, name);
+      expect([400, 404], id).toContain(reply.status);
+    }
   },
 );
 

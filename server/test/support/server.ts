@@ -29,8 +29,6 @@ export async function emptyStorage(postgres = process.env.TEST_DATABASE_URL, set
   };
 }
 
-export type TestStorage = Awaited<ReturnType<typeof emptyStorage>>;
-
 export type TestOptions = Partial<ServerOptions> & { now?: string };
 
 /** The real server on loopback, with storage of its own and a clock that a test can move. */

@@ -14,7 +14,7 @@ const newChecklist = (h: Cast) => ({ title: 'Round', standardId: h.standard.id, 
 const standard: Maker = (h) => h.admin.post('/standards', newStandard());
 const checklist: Maker = (h) => h.officer.post('/checklists', newChecklist(h));
 
-export const newProgramme = async (h: Cast) => ({
+const newProgramme = async (h: Cast) => ({
   checklistId: (await h.officer.post('/checklists', newChecklist(h))).id,
   departments: [{ departmentId: h.ward.id, leadAuditorId: h.officer.id, firstDate: h.today() }],
   everyMonths: 1,

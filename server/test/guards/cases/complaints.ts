@@ -15,7 +15,7 @@ export const newComplaint = (h: Cast) => ({
 });
 
 export const complaint: Maker = (h, owner) => owner.post('/complaints', newComplaint(h));
-export const resolvedComplaint = after(complaint, 'officer', '/complaints', 'resolve', RESOLUTION);
+const resolvedComplaint = after(complaint, 'officer', '/complaints', 'resolve', RESOLUTION);
 const closed = after(resolvedComplaint, 'officer', '/complaints', 'close');
 
 /** Having raised a complaint gives no right to handle it. */
