@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { cp, mkdir, open, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
@@ -9,12 +9,12 @@ import { sql } from 'kysely';
 import { list } from 'tar';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { checkArchive } from '../src/cli/backup/reader';
-import { insertLines, startFilling } from '../src/cli/backup/tables';
 import { writeArchive } from '../src/cli/backup/writer';
-import { migrate, STEP_NAMES, stepsTaken, takeSteps } from '../src/db/migrate';
+import { migrate, STEP_NAMES, stepsTaken } from '../src/db/migrate';
 import { PhotoFolder } from '../src/files/photoFolder';
 import { emptyStorage, signIn, startHospital } from './support';
 import { hqms, launch } from './support/command';
+import { fillAsFirstRelease, FIRST_RELEASE } from './support/firstRelease';
 import { databaseForTest, hospitalForTest, processForTest, storageForTest } from './support/scoped';
 import { attach, closedAudit } from './support/surveyor';
 
@@ -100,7 +100,8 @@ describe('a restore', () => {
     await hqms(source, 'demo', '--audits', '48');
     const empty = await storageForTest();
     const target = POSTGRES ? { ...empty, dataFolder: source.dataFolder } : empty;
-    expect(await hqms(target, 'restore', await backUp(source))).toMatchObject({ status: 0 });
+    const { status, stdout } = await hqms(target, 'restore', await backUp(source));
+    expect([status, /Remove .*hqms\.sqlite/.test(stdout)]).toEqual([0, Boolean(POSTGRES)]);
     expect(await contentsOf(await databaseForTest(target))).toEqual(
       await contentsOf(await databaseForTest(source)),
     );
@@ -109,19 +110,9 @@ describe('a restore', () => {
   test('upgrades a backup of the first release, where a newer server has already made its tables', async () => {
     const source = await storageForTest(SQLITE);
     const oldDb = await databaseForTest(source);
-    const steps = STEP_NAMES.slice(0, 5);
-    await oldDb.transaction().execute(async (db) => {
-      await takeSteps(db, steps);
-      await startFilling(db);
-      for (const { name, columns } of await db.introspection.getTables()) {
-        const fields = columns.map((column) => column.name);
-        const lines = (contents[name] ?? []).map((line) => JSON.stringify(JSON.parse(line), fields));
-        await insertLines(db, name, lines);
-      }
-    });
-    await cp(hospital.server.services.photos.root, join(source.dataFolder, 'photos'), { recursive: true });
+    await fillAsFirstRelease(oldDb, source.dataFolder);
     const older = await backUp(source);
-    expect(await stepsTaken(oldDb)).toEqual(steps);
+    expect(await stepsTaken(oldDb)).toEqual(FIRST_RELEASE.steps);
     await migrate(oldDb);
 
     const target = await storageForTest();
@@ -130,7 +121,7 @@ describe('a restore', () => {
     expect(await hqms(target, 'restore', older)).toMatchObject({ status: 0 });
     expect(await stepsTaken(db)).toEqual(STEP_NAMES);
     expect(await contentsOf(db)).toEqual(await contentsOf(oldDb));
-    expect((await contentsOf(db)).audits).toHaveLength(1);
+    expect((await contentsOf(db)).audits).toHaveLength(2);
     await expect(sql`delete from "auditLogs"`.execute(db)).rejects.toThrow('append-only');
   });
 

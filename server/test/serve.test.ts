@@ -1,23 +1,16 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readFile, stat } from 'node:fs/promises';
+import { readFile, rm, stat } from 'node:fs/promises';
 import { request } from 'node:http';
 import { get } from 'node:https';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { PASSWORD, signIn } from './support';
+import { selfSigned } from './support/certificate';
 import { hqms } from './support/command';
 import { complaintFor } from './support/load';
 import { hospitalForTest, processForTest, storageForTest } from './support/scoped';
-
-function selfSigned(folder: string, name: string) {
-  const [cert, key] = [join(folder, `${name}.crt`), join(folder, `${name}.key`)];
-  const how = 'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -subj /CN=test';
-  const where = ['-addext', 'subjectAltName=IP:127.0.0.1', '-out', cert, '-keyout', key];
-  execFileSync('openssl', [...how.split(' '), ...where], { stdio: 'ignore' });
-  return { cert, key };
-}
+import { attach } from './support/surveyor';
 
 test('a certificate and its key serve HTTPS and nothing else', async () => {
   const storage = await storageForTest();
@@ -62,6 +55,15 @@ test('replies and refusals carry the security headers, and the database is priva
     expect(headers.has('access-control-allow-origin')).toBe(false);
   }
   expect((await stat(join(storage.dataFolder, 'hqms.sqlite'))).mode & 0o777).toBe(0o600);
+});
+
+test('a server says so when its folder lacks the photos that the records name', async () => {
+  const { server, officer, startAudit } = await hospitalForTest();
+  await attach(officer, 'auditItem', (await startAudit()).items[0].id);
+  const run = async () => (await processForTest(server.storage)).stop();
+  expect(await run()).toMatchObject({ status: 0, stderr: '' });
+  await rm(server.services.photos.root, { recursive: true });
+  expect(await run()).toMatchObject({ status: 0, stderr: expect.stringMatching(/missing from .*--data/) });
 });
 
 test.each(['SIGTERM', 'SIGINT'] as const)(

@@ -9,6 +9,12 @@ const BY_CODE: [RegExp, (failure: Failure) => string][] = [
   [/^ERR_INVALID_URL$/, () => 'DATABASE_URL cannot be read. Percent-encode any punctuation in its password.'],
   [/^(28...|3D000)$/, ({ message }) => `PostgreSQL refused: ${message}. Check DATABASE_URL.`],
   [/^42501$/, ({ message }) => `PostgreSQL refused: ${message}. Make this user the database's owner.`],
+  [/^42P07$/, ({ message }) => `PostgreSQL refused: ${message}. Give hqms a database of its own.`],
+  [
+    /CERT|^UNABLE_TO_VERIFY_LEAF_SIGNATURE$/,
+    ({ code }) =>
+      `PostgreSQL's certificate is not trusted (${code}). Check the host name in DATABASE_URL, and name its authority's file there as sslrootcert.`,
+  ],
   [/^ENOENT$/, ({ path }) => `${path} does not exist.`],
   [/^EISDIR$/, () => 'That is a folder, and a file is needed.'],
   [/^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/, () => 'The disk is full.'],
@@ -24,16 +30,24 @@ const BY_CODE: [RegExp, (failure: Failure) => string][] = [
   [/^SQLITE_BUSY/, () => 'Another command is writing to this data. Try again when it has finished.'],
 ];
 
+/** Failures of libraries that give no code. */
+const BY_MESSAGE: [RegExp, (failure: Failure) => string][] = [
+  [
+    /^Could not locate the bindings file/,
+    () => 'SQLite was not built. Install again, allowing the install script of better-sqlite3.',
+  ],
+  [/^Connection terminated|^timeout exceeded when trying to connect/, unreachable],
+  [/^The server does not support SSL/, () => 'DATABASE_URL asks for TLS, but PostgreSQL does not offer it.'],
+  [/^SASL:.*client password/, () => 'PostgreSQL asks for a password, and DATABASE_URL has none.'],
+];
+
 /** A failure in the words of the person who runs the server. */
 export function explain(error: unknown): string {
   const failure = error as Failure;
   const { code = '', message, syscall, port } = failure;
   if (code === 'EADDRINUSE') return `Port ${port} is taken. Choose another with --port.`;
   if (syscall === 'listen') return `This machine will not listen there (${code}). Check --host and --port.`;
-  if (message.startsWith('Could not locate the bindings file'))
-    return 'SQLite was not built. Install again, allowing the install script of better-sqlite3.';
-  // These come from pg, with no code.
-  if (/^Connection terminated|^timeout exceeded when trying to connect/.test(message))
-    return unreachable(failure);
-  return BY_CODE.find(([codes]) => codes.test(code))?.[1](failure) ?? message;
+  const known =
+    BY_MESSAGE.find(([words]) => words.test(message)) ?? BY_CODE.find(([codes]) => codes.test(code));
+  return known?.[1](failure) ?? message;
 }

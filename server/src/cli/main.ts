@@ -7,7 +7,7 @@ import { Command } from 'commander';
 import type { ServiceOptions } from '../http/server';
 import type { Services } from '../records/context';
 import { explain } from './explain';
-import { dataOption, requireDatabase, serviceOptions, wholeNumber, type DataOptions } from './options';
+import { dataOption, notEmpty, serviceOptions, wholeNumber, type DataOptions } from './options';
 import type { ServeOptions } from './serve';
 
 const SETTINGS = `
@@ -39,7 +39,7 @@ program
   .command('serve')
   .description('serve the API and the web app')
   .option('--port <number>', 'the port to listen on', wholeNumber(0, 65_535), 8080)
-  .option('--host <address>', 'the address to listen on', '127.0.0.1')
+  .option('--host <address>', 'the address to listen on', notEmpty, '127.0.0.1')
   .addOption(dataOption())
   .option('--tls-cert <file>', 'a certificate chain, in PEM')
   .option('--tls-key <file>', 'its private key, in PEM')
@@ -90,7 +90,8 @@ program
   .addOption(dataOption())
   .action(async (identity: string, options: DataOptions) => {
     const { resetAccess } = await import('./resetAccess');
-    requireDatabase(storageOf(options));
+    const { requireOrganisation } = await import('./existingData');
+    await requireOrganisation(storageOf(options));
     await withServices(options, (services) => resetAccess(services, identity));
   });
 

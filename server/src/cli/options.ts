@@ -1,17 +1,21 @@
-import { statSync } from 'node:fs';
-import { dirname, join, resolve } from 'node:path';
+import { dirname, resolve } from 'node:path';
 import { InvalidArgumentError, Option } from 'commander';
-import type { Storage } from '../db/open';
 import type { ServiceOptions } from '../http/server';
 
 export interface DataOptions {
   data: string;
 }
 
+/** An unset shell variable arrives as an empty value, which would mean this folder, or every address. */
+export function notEmpty(text: string): string {
+  if (text) return text;
+  throw new InvalidArgumentError('It is empty.');
+}
+
 export const dataOption = (): Option =>
-  new Option('--data <folder>', 'where photos are kept, and records unless DATABASE_URL is set').default(
-    './hqms-data',
-  );
+  new Option('--data <folder>', 'where photos are kept, and records unless DATABASE_URL is set')
+    .argParser(notEmpty)
+    .default('./hqms-data');
 
 export const wholeNumber =
   (min: number, max: number) =>
@@ -31,12 +35,4 @@ export function serviceOptions({ data }: DataOptions, commandFile: string): Serv
     distFolder: dirname(commandFile),
     onUpgrade: () => console.error('Upgrading the data to this release. A large record takes a while.'),
   };
-}
-
-export const NO_ORGANISATION = 'There is no organisation here. Check --data and DATABASE_URL.';
-
-/** Keeps a mistyped `--data` from making an empty database. */
-export function requireDatabase({ dataFolder, databaseUrl }: Storage): void {
-  if (!databaseUrl && !statSync(join(dataFolder, 'hqms.sqlite'), { throwIfNoEntry: false }))
-    throw new Error(NO_ORGANISATION);
 }

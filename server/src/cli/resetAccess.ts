@@ -4,7 +4,7 @@ import { compare } from '../records/conditions';
 import type { Services } from '../records/context';
 import { userTable, writeAsServer } from '../records/members';
 import { selectRecords } from '../records/table';
-import { NO_ORGANISATION } from './options';
+import { NO_ORGANISATION } from './existingData';
 
 export async function resetAccess(services: Services, identity: string): Promise<void> {
   const code = await writeAsServer(services, async (write) => {

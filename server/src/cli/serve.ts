@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createSecureContext } from 'node:tls';
 import { startServer, type ServiceOptions } from '../http/server';
+import { warnOfMissingPhotos } from './existingData';
 
 export interface ServeOptions {
   port: number;
@@ -48,7 +49,7 @@ function requestsPerMinute(): number | undefined {
 }
 
 export async function serve(storage: ServiceOptions, options: ServeOptions): Promise<void> {
-  const { url, setupCode, stop } = await startServer({
+  const { url, setupCode, services, stop } = await startServer({
     ...storage,
     host: options.host,
     port: options.port,
@@ -61,6 +62,7 @@ export async function serve(storage: ServiceOptions, options: ServeOptions): Pro
       throw new Error(`The name ${options.host} has no address. Check --host.`);
     throw error;
   });
+  await warnOfMissingPhotos(services);
   let stopping: Promise<void> | undefined;
   const stopOnce = (): void => void (stopping ??= stop().then(() => console.log('Stopped.')));
   process.on('SIGINT', stopOnce).on('SIGTERM', stopOnce);

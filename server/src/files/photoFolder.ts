@@ -31,6 +31,13 @@ export class PhotoFolder {
     return join(this.root, key.slice(0, 2), size === 'full' ? key : `${key}.thumb`);
   }
 
+  has(key: string): Promise<boolean> {
+    return access(this.pathOf(key), constants.R_OK).then(
+      () => true,
+      () => false,
+    );
+  }
+
   /** Undefined when the file is not there. */
   read(key: string, size?: PhotoSize): Promise<Buffer | undefined> {
     return readFile(this.pathOf(key, size)).catch((error: NodeJS.ErrnoException) => {

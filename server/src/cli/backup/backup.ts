@@ -5,10 +5,10 @@ import { openDatabase, type Db, type Storage } from '../../db/open';
 import type { Schema } from '../../db/schema';
 import { PhotoFolder } from '../../files/photoFolder';
 import type { AnyRow } from '../../records/table';
-import { NO_ORGANISATION, requireDatabase } from '../options';
+import { requireOrganisation } from '../existingData';
 import { counted, progressOf } from '../progress';
 import { FORMAT, MANIFEST, partPath, photoPath, type Manifest } from './format';
-import { countRows, holdsOrganisation, inSnapshot, photoKeys, rowsOf, tablesAfter } from './tables';
+import { countRows, inSnapshot, photoKeys, rowsOf, tablesAfter } from './tables';
 import { writeArchive, type AddFile } from './writer';
 
 const PART_CHARACTERS = 1_000_000;
@@ -95,11 +95,10 @@ async function copyAll(db: Db, photos: PhotoFolder, steps: string[], add: AddFil
 
 /** Changes nothing in the data, so that a new release can back up what an older one wrote. */
 export async function backup(storage: Storage, file: string, release: string): Promise<void> {
-  requireDatabase(storage);
+  await requireOrganisation(storage);
   const db = await openDatabase(storage);
   try {
     const steps = await stepsTaken(db);
-    if (!(await holdsOrganisation(db))) throw new Error(NO_ORGANISATION);
     const photos = new PhotoFolder(storage.dataFolder);
     const manifest: Manifest = { format: FORMAT, release, takenAt: new Date().toISOString(), steps };
     const totals = await writeArchive(file, async (add) => {

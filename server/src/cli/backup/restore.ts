@@ -5,18 +5,11 @@ import { lockTables, STEPS_TABLE, stepsTaken, takeSteps } from '../../db/migrate
 import { openDatabase, type Db, type Storage } from '../../db/open';
 import { PhotoFolder, prepareDataFolder } from '../../files/photoFolder';
 import { ACCOUNTS_LOCK } from '../../people/signIn';
+import { holdsOrganisation, sqliteFileIn } from '../existingData';
 import { counted, progressOf } from '../progress';
 import { LARGEST_FILE, photoPath, tableOfPart } from './format';
 import { checkArchive, damaged, type Archive } from './reader';
-import {
-  dropTables,
-  finishFilling,
-  holdsOrganisation,
-  insertLines,
-  photoKeys,
-  startFilling,
-  tablesAfter,
-} from './tables';
+import { dropTables, finishFilling, insertLines, photoKeys, startFilling, tablesAfter } from './tables';
 
 const PHOTOS_AT_ONCE = 8;
 
@@ -106,6 +99,9 @@ export async function restore(storage: Storage, file: string): Promise<void> {
       return `${counted(rows, 'row')} and ${counted(count, 'photo')}`;
     });
     console.log(`Restored ${summary} from the backup of ${archive.manifest.takenAt}.`);
+    const outdated = storage.databaseUrl && sqliteFileIn(storage.dataFolder);
+    if (outdated)
+      console.log(`Remove ${outdated}, or a server or backup that is run without DATABASE_URL will use it.`);
   } finally {
     await db.destroy();
     await input.close();

@@ -1,6 +1,6 @@
 import { Kysely, sql } from 'kysely';
 import { inBatches, isPostgres } from '../../db/engines';
-import { hasTable, STEPS_TABLE, takeSteps } from '../../db/migrate';
+import { STEPS_TABLE, takeSteps } from '../../db/migrate';
 import type { Db } from '../../db/open';
 import type { Schema } from '../../db/schema';
 import { sqliteDialect } from '../../db/sqlite';
@@ -29,9 +29,6 @@ export async function countRows(db: Db, table: string): Promise<number> {
   const { rows } = await sql<{ count: number }>`select count(*) as count from ${sql.id(table)}`.execute(db);
   return rows[0]?.count ?? 0;
 }
-
-export const holdsOrganisation = async (db: Db): Promise<boolean> =>
-  (await hasTable(db, 'organisations')) && (await countRows(db, 'organisations')) > 0;
 
 /** Lets `read` see the database as it is at one moment, without holding up any writer. */
 export function inSnapshot<T>(db: Db, read: (snapshot: Db) => Promise<T>): Promise<T> {
