@@ -139,7 +139,7 @@ test('the overdue count opens exactly those actions, which export and filter', a
   await button(page, 'Export CSV').click();
   const lines = (await readFile(await (await download).path(), 'utf8')).trim().split('\r\n');
   expect(lines.slice(1)).toEqual([
-    expect.stringContaining('Replace the spill kit,open,yes,2020-01-01,Sam Staff,Pharmacy'),
+    expect.stringContaining('Replace the spill kit,Open,Yes,2020-01-01,Sam Staff,Pharmacy'),
   ]);
 });
 
@@ -162,6 +162,23 @@ test('the register filters by an audit whose actions are not on the device', asy
   await button(page, 'Audit: Fire doors · Ward 4').click();
   await button(dialog(page), 'All audits').click();
   await expect(page.getByRole('tab', { name: /^All/ })).toHaveText('All2');
+});
+
+test('the audit filter narrows by department, and lists an audit done before its date', async ({
+  page,
+  hospital,
+}) => {
+  await hospital.answeredAudit(['nonCompliant']);
+  const ahead = { departmentId: hospital.pharmacy.id, scheduledDate: '2099-01-01' };
+  await hospital.planAudit(1, { ...ahead, title: 'Planned' });
+  await hospital.startAudit(1, { ...ahead, title: 'Begun' });
+  const done = await hospital.answeredAudit(['nonCompliant'], 1, { ...ahead, title: 'Done' });
+  await hospital.officer.verb(`/audits/${done.id}`, 'complete');
+
+  await signIn(page, 'officer', 'audits?view=actions');
+  await button(page, 'Audit: All audits').click();
+  await choose(page, 'Department', 'Pharmacy');
+  await expect(button(dialog(page), /(Pharmacy|Ward 4) ·/)).toHaveText([/^Begun.*2099/, /^Done(?!.*2099)/]);
 });
 
 test('the open audits count opens exactly those audits', async ({ page, hospital }) => {
@@ -233,6 +250,15 @@ test('verifying offline in the register keeps that action in view, and the count
   await expect
     .poll(() => hospital.officer.get('/corrective-actions/count?status=verified'))
     .toEqual({ count: 1 });
+});
+
+test('a manager’s work is in view on a phone, above the figures', async ({ page, hospital }) => {
+  const { items } = await hospital.answeredAudit(['nonCompliant']);
+  await hospital.raiseAction(items[0].id, { description: 'Brief the team', ownerId: hospital.manager.id });
+  await page.setViewportSize(PHONE);
+  await signIn(page, 'manager');
+  const work = await row(page, 'Brief the team').boundingBox();
+  expect(work!.y).toBeLessThan((await button(page, /^Open audits/).boundingBox())!.y);
 });
 
 test('an empty Dashboard says "Nothing yet" and leads to the first audit', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { fix } from '../../server/test/support/surveyor';
 import { button, dialog, expect, expectAccessible, PHONE, shown, signIn, test, textbox } from '../support';
 import { addAction, answer, complete, inSections, option, row } from './steps';
 
@@ -130,4 +131,30 @@ test('the last item is brought clear of the dock when it is in the way', async (
       return (await shown(page, /^Cannot complete yet/).boundingBox())!.y - (last.y + last.height);
     })
     .toBeGreaterThan(0);
+});
+
+test('the actions that block Close come first, and then Close itself', async ({ page, hospital }) => {
+  const { id, items, actions } = await hospital.answeredAudit(Array(6).fill('nonCompliant'));
+  await hospital.officer.verb(`/audits/${id}`, 'complete');
+  const last = actions.find((action: { sourceId: string }) => action.sourceId === items[5].id);
+  for (const action of actions) if (action !== last) await fix(hospital, action.id);
+  await signIn(page, 'officer', `audits/${id}`);
+  await expect(button(page, /^Question \d/).first()).toContainText('Question 6');
+
+  await fix(hospital, last.id);
+  await page.reload();
+  await expect(button(page, 'Close audit')).toBeEnabled();
+  await expect(button(page, 'Close audit')).toBeInViewport();
+});
+
+test('the summary leaves out a previous audit that had no score', async ({ page, hospital }) => {
+  const first = await hospital.answeredAudit(['na']);
+  await hospital.officer.verb(`/audits/${first.id}`, 'complete');
+  const { id } = await hospital.answeredAudit(
+    ['compliant'],
+    [{ id: first.questions[0].id, question: 'Again' }],
+  );
+  await signIn(page, 'officer', `audits/${id}/round`);
+  await button(page, 'Complete').click();
+  await expect(dialog(page)).toContainText('100.0score');
 });

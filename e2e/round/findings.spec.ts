@@ -1,4 +1,5 @@
 import { addDays } from '@hqms/domain/calendar';
+import { closedAudit } from '../../server/test/support/surveyor';
 import { addPhotos, button, dialog, expect, PHONE, photo, shown, signIn, test, textbox } from '../support';
 import { addAction, answer, inSections, option, row } from './steps';
 
@@ -123,4 +124,23 @@ test('a finding added during the round joins its section', async ({ page, hospit
   await expect
     .poll(async () => (await hospital.officer.get(`/audits/${id}`)).items.at(-1))
     .toMatchObject({ section: 'Section 1', result: 'nonCompliant', addedInRound: true });
+});
+
+test('a manager adds an action to a completed audit’s finding, but not to a closed one’s', async ({
+  page,
+  hospital,
+}) => {
+  const { officer } = hospital;
+  const { id } = await hospital.answeredAudit(['nonCompliant']);
+  await officer.verb(`/audits/${id}`, 'complete');
+  await signIn(page, 'manager', `audits/${id}/round`);
+  await button(row(page, 1), 'Another action').click();
+  await addAction(page, 1, 'Brief the night shift');
+  await expect
+    .poll(() => officer.get(`/audits/${id}`))
+    .toMatchObject({ status: 'completed', actionCount: 2 });
+
+  await page.goto(`/app/audits/${(await closedAudit(hospital)).id}/round`);
+  await expect(row(page, 1)).toContainText('Fit a lock');
+  await expect(button(page, 'Another action')).toHaveCount(0);
 });

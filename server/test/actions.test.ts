@@ -163,17 +163,24 @@ describe('the register', () => {
 
     expect(rowsOf(await exported(h.officer))).toMatchObject([
       {
-        action: "'=2+3",
-        department: 'Pédiatrie, "Nord"',
-        owner: 'Eli Engineer',
-        overdue: 'yes',
-        verified: '',
+        'Corrective action': "'=2+3",
+        Department: 'Pédiatrie, "Nord"',
+        Owner: 'Eli Engineer',
+        Overdue: 'Yes',
+        'Verified on': '',
       },
-      { finding: 'Question 1', evidence: 'Two\nlines', verified: '2026-03-09', 'verified by': 'Max Manager' },
+      {
+        Question: 'Question 1',
+        Evidence: 'Two\nlines',
+        'Verified on': '2026-03-09',
+        'Verified by': 'Max Manager',
+      },
     ]);
-    expect(rowsOf(await exported(h.officer, 'overdue=true'))).toHaveLength(1);
+    expect(rowsOf(await exported(h.officer, 'overdue=true&language=es'))).toMatchObject([
+      { Estado: 'Abierta', Vencida: 'Sí', Gravedad: 'Menor', 'Tipo de origen': 'Auditoría' },
+    ]);
     expect(rowsOf(await exported(h.officer, 'q=nothing'))).toEqual([]);
-    expect(rowsOf(await exported(h.manager))).toMatchObject([{ department: 'Ward 4' }]);
+    expect(rowsOf(await exported(h.manager))).toMatchObject([{ Department: 'Ward 4' }]);
   });
 
   it('exports past one page, each action once, behind one byte-order mark', async () => {
@@ -183,6 +190,6 @@ describe('the register', () => {
     const csv = await exported(h.officer);
     expect(csv.lastIndexOf('\uFEFF')).toBe(0);
     expect(rowsOf(csv)).toHaveLength(511);
-    expect(new Set(rowsOf(csv).map((row) => row.action)).size).toBe(511);
+    expect(new Set(rowsOf(csv).map((row) => row['Corrective action'])).size).toBe(511);
   });
 });

@@ -14,8 +14,6 @@ export const insights = {
   audits_one: '{{count}} audit',
   audits_other: '{{count}} audits',
   percent: '{{score}}%',
-  showMore: 'Show {{count}} more',
-  showFewer: 'Show fewer',
   trend: {
     title: 'Audit compliance · mean of audit scores',
     chart: 'Mean audit score by month',

@@ -17,8 +17,6 @@ export const insights: typeof english = {
   audits_one: '{{count}} auditoría',
   audits_other: '{{count}} auditorías',
   percent: '{{score}} %',
-  showMore: 'Ver {{count}} más',
-  showFewer: 'Ver menos',
   trend: {
     title: 'Cumplimiento · media de las auditorías',
     chart: 'Puntuación media por mes',

@@ -3,8 +3,9 @@ import type { Id } from '@hqms/domain/records';
 import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordCard, RecordMark, Text, useFormat } from '../../components';
-import { useDepartments, usePeople } from '../../services/core';
+import { usePeople } from '../../services/core';
 import { useAuditStatus } from './status';
+import { useAuditCaption } from './useAuditCaption';
 
 interface AuditCardProps {
   audit: Audit;
@@ -32,8 +33,7 @@ function useProgress(audit: Audit): ComponentProps<typeof RecordCard>['progress'
 
 export const AuditCard = memo(function AuditCard({ audit, selected, onPress }: AuditCardProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const department = useDepartments().nameOf(audit.departmentId);
+  const captionOf = useAuditCaption();
   const lead = usePeople().nameOf(audit.leadAuditorId);
   const progress = useProgress(audit);
   const questions = t('audits.card.questions', { count: totalOf(audit.tally) });
@@ -41,7 +41,7 @@ export const AuditCard = memo(function AuditCard({ audit, selected, onPress }: A
     <RecordCard
       icon="audit"
       title={audit.title}
-      caption={`${department} · ${format.day(audit.scheduledDate)}`}
+      caption={captionOf(audit)}
       status={useAuditStatus(audit)}
       trailing={<RecordMark id={audit.id} />}
       progress={progress}

@@ -1,4 +1,4 @@
-import { mayListAudits } from '@hqms/domain/audits';
+import { mayListAudits, mayRunAudits } from '@hqms/domain/audits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,8 +26,8 @@ export function DashboardScreen(): ReactElement {
   const organisation = useOrganisation();
   const { me } = useSession();
   const hasNothing = useHasNothing();
-  // On a phone the figures would push the work, which is all that most staff come for, out of view.
-  const workComesFirst = isPhone && !mayListAudits(actor) && !hasNothing;
+  // On a phone the figures would push the work, which is all that most people come for, out of view.
+  const workComesFirst = isPhone && !mayRunAudits(actor) && !hasNothing;
 
   return (
     <Screen
@@ -48,10 +48,10 @@ export function DashboardScreen(): ReactElement {
       ) : (
         <View style={[styles.cards, isWide && styles.beside]}>
           <MyWork style={isWide && styles.work} />
+          {workComesFirst && <Figures />}
           {mayListAudits(actor) && <TrendCard style={isWide && styles.trend} />}
         </View>
       )}
-      {workComesFirst && <Figures />}
     </Screen>
   );
 }

@@ -5,8 +5,8 @@ import { useFormat } from '../../components';
 import { useAppNavigation } from '../../navigation';
 import { useDepartments } from '../../services/core';
 import { scoreTone } from '../../theme';
+import { TOP_OF_RANKING, useFirstFew } from '../audits/useFirstFew';
 import { BarRow } from './BarRow';
-import { FirstFew } from './FirstFew';
 
 interface DepartmentsProps {
   means: DepartmentMean[];
@@ -18,23 +18,23 @@ export function Departments({ means, filter }: DepartmentsProps): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
   const departments = useDepartments();
+  const [shown, more] = useFirstFew(means, TOP_OF_RANKING);
   return (
-    <FirstFew items={means}>
-      {(shown) =>
-        shown.map(({ departmentId, score, audits }) => (
-          <BarRow
-            key={departmentId}
-            title={departments.nameOf(departmentId)}
-            caption={t('insights.audits', { count: audits })}
-            figure={format.score(score)}
-            value={(score ?? 0) / 100}
-            tone={scoreTone(score)}
-            onPress={() =>
-              navigation.navigate('AuditList', { filter: auditsBehind({ ...filter, departmentId }) })
-            }
-          />
-        ))
-      }
-    </FirstFew>
+    <>
+      {shown.map(({ departmentId, score, audits }) => (
+        <BarRow
+          key={departmentId}
+          title={departments.nameOf(departmentId)}
+          caption={t('insights.audits', { count: audits })}
+          figure={format.score(score)}
+          value={(score ?? 0) / 100}
+          tone={scoreTone(score)}
+          onPress={() =>
+            navigation.navigate('AuditList', { filter: auditsBehind({ ...filter, departmentId }) })
+          }
+        />
+      ))}
+      {more}
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton, Inline, SearchField, Stack, useAttempt } from '../../../components';
 import { shareFile } from '../../../device/sharing';
+import { useLanguage } from '../../../locales';
 import { useOnline, useToday } from '../../../services/core';
 import { space, useLayout } from '../../../theme';
 import { RegisterChips } from './RegisterChips';
@@ -21,13 +22,14 @@ export function RegisterToolbar({ filter, q, onFilter, onSearch }: RegisterToolb
   const { isPhone, isWide } = useLayout();
   const online = useOnline();
   const attempt = useAttempt();
+  const language = useLanguage();
   const today = useToday();
   const [isExporting, setExporting] = useState(false);
 
   async function share(): Promise<void> {
     setExporting(true);
     const content = await online
-      .download('/corrective-actions/register.csv', { ...filter, q: q || undefined })
+      .download('/corrective-actions/register.csv', { ...filter, q: q || undefined, language })
       .finally(() => setExporting(false));
     await shareFile({ name: t('actions.register.fileName', { day: today }), mimeType: 'text/csv', content });
   }

@@ -4,7 +4,6 @@ import { refusalOf } from '@hqms/domain/errors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { Button, ButtonRow, confirm, Inline, Text, useAttempt } from '../../../components';
 import { useAuditWrites } from '../../../services/audits';
 import { useOccasion } from '../../../services/core';
@@ -36,26 +35,23 @@ export function Closing({ audit, actions }: ClosingProps): ReactElement {
   }
 
   return (
-    <>
-      <Divider />
-      <Inline wrap>
-        <Text variant="caption" tone={blocked ? undefined : 'good'} style={styles.reason}>
-          {blocked ?? t('round.audit.readyToClose')}
-        </Text>
-        <View style={[styles.buttons, isPhone && styles.whole]}>
-          <ButtonRow>
-            <ReasonedVerb audit={audit} verb="reopen" />
-            <Button
-              label={t('round.audit.close')}
-              icon="lock"
-              disabledReason={blocked}
-              hideReason
-              onPress={() => void close()}
-            />
-          </ButtonRow>
-        </View>
-      </Inline>
-    </>
+    <Inline wrap>
+      <Text variant="caption" tone={blocked ? undefined : 'good'} style={styles.reason}>
+        {blocked ?? t('round.audit.readyToClose')}
+      </Text>
+      <View style={[styles.buttons, isPhone && styles.whole]}>
+        <ButtonRow>
+          <ReasonedVerb audit={audit} verb="reopen" />
+          <Button
+            label={t('round.audit.close')}
+            icon="lock"
+            disabledReason={blocked}
+            hideReason
+            onPress={() => void close()}
+          />
+        </ButtonRow>
+      </View>
+    </Inline>
   );
 }
 

@@ -2,7 +2,7 @@ import type { AuditQuestion } from '@hqms/domain/audits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Rows } from '../../../components';
-import { useFirstFew } from './useFirstFew';
+import { useFirstFew } from '../useFirstFew';
 
 export function QuestionsCard({ questions }: { questions: readonly AuditQuestion[] }): ReactElement | null {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import { Inline, ProgressBar, Ring, Stack, Text, useFormat } from '../../../comp
 import { useAuditItems, type WholeAudit } from '../../../services/audits';
 import { scoreTone, space, type Tone } from '../../../theme';
 import { useSectionName } from '../../round/state/progress';
+import { useScoreCaptions } from '../useScoreCaptions';
 
 const ANSWERS = [
   ['compliant', 'good'],
@@ -25,20 +26,14 @@ export function ScoreSummary({ audit }: { audit: WholeAudit }): ReactElement {
   const isScored = status === 'completed' || status === 'closed';
   // A cancelled audit never has a score, provisional or not.
   const score = status === 'inProgress' ? scoreOf(tally) : audit.score;
-  const lastTime = (last: { score: number | null } | null | undefined): string | undefined =>
-    last?.score == null ? undefined : t('round.audit.lastTime', { score: format.score(last.score) });
-
-  function caption(): string {
-    if (status === 'inProgress') return t('round.progress.soFar');
-    return score === null ? t('round.audit.noScore') : (lastTime(previous) ?? t('round.progress.score'));
-  }
+  const { lastTime, under } = useScoreCaptions();
 
   return (
     <View style={styles.summary}>
       <Ring
         value={(score ?? 0) / 100}
         label={format.score(score)}
-        caption={caption()}
+        caption={status === 'inProgress' ? t('round.progress.soFar') : under(score, previous)}
         tone={scoreTone(score)}
         size={128}
       />

@@ -19,11 +19,11 @@ interface ItemActionsProps {
 /** A finding's actions. The form for its first one is open from the start. */
 export function ItemActions({ item, children }: ItemActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { isLive } = useRound();
+  const { takesActions } = useRound();
   const actions = useActionsOf(item.id);
   const wasTyping = useDraft(actionDraftKey(item.id)).initial !== undefined;
   const [isAdding, setAdding] = useState(wasTyping);
-  const mayAdd = isLive && item.result === 'nonCompliant';
+  const mayAdd = takesActions && item.result === 'nonCompliant';
   const showsForm = mayAdd && (isAdding || actions.length === 0);
   return (
     <>

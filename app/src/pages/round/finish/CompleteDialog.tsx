@@ -15,6 +15,7 @@ import {
 import { useAppNavigation } from '../../../navigation';
 import { useActionsOf, useAuditWrites } from '../../../services/audits';
 import { scoreTone, space } from '../../../theme';
+import { useScoreCaptions } from '../../audits/useScoreCaptions';
 import { useRound } from '../state/context';
 import { useProgress } from '../state/progress';
 
@@ -29,6 +30,7 @@ interface CompleteDialogProps {
 export function CompleteDialog({ audit, onClose }: CompleteDialogProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const captions = useScoreCaptions();
   const navigation = useAppNavigation();
   const writes = useAuditWrites();
   const { previous } = useRound();
@@ -56,11 +58,7 @@ export function CompleteDialog({ audit, onClose }: CompleteDialogProps): ReactEl
         <Ring
           value={(score ?? 0) / 100}
           label={format.score(score)}
-          caption={
-            previous
-              ? t('round.audit.lastTime', { score: format.score(previous.score) })
-              : t(score === null ? 'round.audit.noScore' : 'round.progress.score')
-          }
+          caption={captions.under(score, previous)}
           tone={scoreTone(score)}
         />
         <Stack fill gap={space.xs}>

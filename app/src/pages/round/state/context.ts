@@ -8,6 +8,8 @@ export interface Round {
   controller: RoundController;
   /** The audit is in progress, and this user may run it. */
   isLive: boolean;
+  /** The audit is not yet final, and this user may raise actions on its findings. */
+  takesActions: boolean;
   /** A question fits beside its answers. */
   isRoomy: boolean;
   /** The audit is completed or closed, so its score is no longer provisional. */

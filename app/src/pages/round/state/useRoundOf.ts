@@ -1,4 +1,5 @@
-import { mayRunAudits } from '@hqms/domain/audits';
+import { mayRaiseAction } from '@hqms/domain/actions';
+import { isOpenAudit, mayRunAudits } from '@hqms/domain/audits';
 import type { Id } from '@hqms/domain/records';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { toast } from '../../../components';
@@ -13,7 +14,9 @@ export function useRoundOf(audit: WholeAudit, itemId: Id | undefined, isRoomy: b
   const { id, status, standardCode, previous = null } = audit;
   const { records } = useWorkspace();
   const writes = useAuditWrites();
-  const isLive = mayRunAudits(useActor()) && status === 'inProgress';
+  const actor = useActor();
+  const takesActions = isOpenAudit(audit) && mayRaiseAction(actor, { ...audit, sourceType: 'auditItem' });
+  const isLive = mayRunAudits(actor) && status === 'inProgress';
   const isScored = status === 'completed' || status === 'closed';
 
   const errorText = useErrorText();
@@ -32,8 +35,8 @@ export function useRoundOf(audit: WholeAudit, itemId: Id | undefined, isRoomy: b
   // A refetched audit brings an equal but new `previous`, which must not redraw every row.
   const history = JSON.stringify(previous);
   return useMemo(
-    () => ({ controller, isLive, isScored, isRoomy, standardCode, previous }),
+    () => ({ controller, isLive, takesActions, isScored, isRoomy, standardCode, previous }),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `history` stands for `previous`
-    [controller, isLive, isScored, isRoomy, standardCode, history],
+    [controller, isLive, takesActions, isScored, isRoomy, standardCode, history],
   );
 }
