@@ -158,3 +158,26 @@ test('the summary leaves out a previous audit that had no score', async ({ page,
   await button(page, 'Complete').click();
   await expect(dialog(page)).toContainText('100.0score');
 });
+
+test('offline on a phone, a new action is legible, and keeps its audit from being ready to close', async ({
+  page,
+  context,
+  hospital,
+}) => {
+  await hospital.startAudit(1);
+  await page.setViewportSize(PHONE);
+  await signIn(page, 'officer');
+  await button(page, /^Medicines storage/).click();
+  await expect(row(page, 1)).toBeVisible();
+  await context.setOffline(true);
+  await answer(page, 1, 'Non-compliant');
+  await addAction(page, 1, 'Fit a self-closing lock');
+  await expect(row(page, 1)).toContainText('Waiting to send');
+  expect((await row(page, 1).getByText('Fit a self-closing lock').boundingBox())!.width).toBeGreaterThan(150);
+
+  await complete(page);
+  await expect(shown(page, /^1 action must be verified/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'My work')).toBeVisible();
+  await expect(shown(page, 'Ready to close')).toHaveCount(0);
+});

@@ -1,11 +1,12 @@
-import { answeredIn, isLate, totalOf, type Audit } from '@hqms/domain/audits';
+import { answeredIn, isReadyToClose, totalOf, type Audit } from '@hqms/domain/audits';
 import { addDays } from '@hqms/domain/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordMark, Row, useFormat, type IconName, type PillProps } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { useAudit } from '../../../services/audits';
-import { useDepartments, useToday } from '../../../services/core';
+import { useDepartments, useRecordSync, useToday } from '../../../services/core';
+import { useAuditStatus } from '../../audits/status';
 
 interface AuditWorkRowProps {
   audit: Audit;
@@ -18,7 +19,11 @@ export function AuditWorkRow({ audit }: AuditWorkRowProps): ReactElement {
   const departments = useDepartments();
   const today = useToday();
   const isRunning = audit.status === 'inProgress';
-  const { tally } = useAudit(isRunning ? audit.id : undefined).data ?? audit;
+  // A list's counts are the server's, and lag behind changes that are still on the device.
+  const mayLag = useRecordSync(audit.id).waiting || isRunning;
+  const live = useAudit(mayLag ? audit.id : undefined).data ?? audit;
+  const { tally, actionCount, verifiedCount } = live;
+  const status = useAuditStatus(audit);
 
   function when(): string {
     if (audit.scheduledDate === today) return t('common.today');
@@ -32,19 +37,22 @@ export function AuditWorkRow({ audit }: AuditWorkRowProps): ReactElement {
       return {
         icon: 'audit',
         caption: t('round.progress.answeredOf', { answered: answeredIn(tally), total: totalOf(tally) }),
-        status: { tone: 'progress', label: t('audits.status.inProgress') },
+        status,
       };
     }
-    if (audit.status === 'completed') {
+    if (isReadyToClose(live)) {
       return {
         icon: 'lock',
-        caption: t(audit.actionCount > 0 ? 'dashboard.work.allVerified' : 'dashboard.work.noActions'),
+        caption: t(actionCount > 0 ? 'dashboard.work.allVerified' : 'dashboard.work.noActions'),
         status: { tone: 'good', label: t('dashboard.work.readyToClose') },
       };
     }
-    const status: PillProps = isLate(audit, today)
-      ? { tone: 'bad', label: t('audits.late') }
-      : { tone: 'neutral', label: t('audits.status.planned') };
+    if (audit.status === 'completed')
+      return {
+        icon: 'audit',
+        caption: t('audits.card.verified', { done: verifiedCount, count: actionCount }),
+        status,
+      };
     return { icon: 'calendar', caption: when(), status };
   }
   const shown = look();

@@ -2,7 +2,7 @@ import type { CorrectiveAction } from '@hqms/domain/actions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, Pressable, RecordMark, Stack, Text, useFormat } from '../../../components';
+import { Icon, Inline, Pressable, RecordMark, Stack, Text, useFormat } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { usePeople } from '../../../services/core';
 import { colors, radius, space } from '../../../theme';
@@ -22,19 +22,24 @@ export function ActionLink({ action }: { action: CorrectiveAction }): ReactEleme
   return (
     <Pressable onPress={() => navigation.navigate('Action', { id: action.id })} style={styles.link}>
       <Icon name="action" tone="accent" />
-      <Stack fill gap={0}>
-        <Text variant="strong" numberOfLines={2}>
-          {action.description}
-        </Text>
-        <Text variant="caption">{`${owner} · ${standing}`}</Text>
-      </Stack>
-      <RecordMark id={action.id} />
+      <Inline wrap style={styles.middle}>
+        <Stack gap={0} style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {action.description}
+          </Text>
+          <Text variant="caption">{`${owner} · ${standing}`}</Text>
+        </Stack>
+        <RecordMark id={action.id} />
+      </Inline>
       <Icon name="forward" size={16} tone="neutral" />
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
+  // The mark drops under the words instead of squeezing them.
+  middle: { flex: 1, rowGap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   link: {
     flexGrow: 1,
     flexShrink: 1,
