@@ -89,7 +89,7 @@ export const en = {
     'The stored record no longer matches this fingerprint. It was changed after closing, and now gives:',
   sealScope:
     'It covers this audit’s details, answers, actions and photos. Names are shown as they are today, and ' +
-    'comparisons with earlier audits come from those audits’ own records.',
+    'comparisons with earlier audits are not covered.',
   missingCharacters:
     'Some text uses characters that this report’s typeface lacks. Each is printed as its Unicode number ' +
     'in square brackets. The app and the findings CSV show the text as it was written.',

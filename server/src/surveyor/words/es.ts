@@ -88,8 +88,8 @@ export const es: typeof en = {
   intact: 'El registro guardado coincidía con esta huella al emitir este informe.',
   broken: 'El registro guardado ya no coincide con esta huella. Se cambió tras el cierre y ahora da:',
   sealScope:
-    'Abarca los datos, respuestas, acciones y fotos de esta auditoría. Los nombres son los actuales, y las ' +
-    'comparaciones con auditorías anteriores proceden de los registros de esas auditorías.',
+    'Abarca los datos, respuestas, acciones y fotos de esta auditoría. Los nombres son los actuales, y no ' +
+    'abarca las comparaciones con auditorías anteriores.',
   missingCharacters:
     'Hay texto con caracteres que la tipografía de este informe no incluye. Cada uno se imprime como su ' +
     'número Unicode entre corchetes. La aplicación y el CSV de hallazgos muestran el texto original.',
