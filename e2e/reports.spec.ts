@@ -1,5 +1,17 @@
+import type { Locator } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { button, choose, expect, expectAccessible, openTab, picker, shown, signIn, test } from './support';
+import {
+  button,
+  choose,
+  expect,
+  expectAccessible,
+  openTab,
+  PHONE,
+  picker,
+  shown,
+  signIn,
+  test,
+} from './support';
 
 const DAY = 86_400_000;
 
@@ -86,4 +98,19 @@ test('a month that two departments share counts once in the overall row', async 
   for (const name of [ward.name, pharmacy.name, 'Overall']) {
     await expect(page.getByRole('row', { name: `${name} 1 0.0%` })).toBeVisible();
   }
+});
+
+test('a long heading keeps the columns in line on a phone', async ({ hospital, newDevice }) => {
+  const pump = { assetTag: 'EQ-1', name: 'Pump', location: 'Bay 2', criticality: 'low' };
+  await hospital.engineer.post('/equipment', { ...pump, commissionedAt: '2024-01-01' });
+  const phone = await newDevice({ viewport: PHONE });
+  await signIn(phone, 'engineer', 'settings');
+  await phone.getByRole('radio', { name: 'Español' }).click();
+  await openTab(phone, 'Más');
+  await button(phone, /^Informes/).click();
+
+  const edge = async (cell: Locator) => cell.evaluate((one) => Math.round(one.getBoundingClientRect().right));
+  expect(await edge(phone.getByRole('columnheader', { name: 'Meses' }))).toBe(
+    await edge(phone.getByRole('cell').nth(1)),
+  );
 });

@@ -6,6 +6,9 @@ import { Card, Text, useFormat } from '../../components';
 import { colors, size, space, type TextVariant } from '../../theme';
 import { useFigure } from './useFigure';
 
+/** On a phone each holds the longest word of its heading, which would otherwise push the others out of line. */
+const COLUMN_SHARES = [5, 3, 4];
+
 interface LineProps {
   cells: [name: string, count: string, value: string];
   variant: TextVariant;
@@ -20,7 +23,7 @@ function Line({ cells, variant }: LineProps): ReactElement {
           key={column}
           role={isHeader ? 'columnheader' : 'cell'}
           variant={variant}
-          style={column === 0 ? styles.name : styles.number}
+          style={[{ flex: COLUMN_SHARES[column] }, column > 0 && styles.number]}
         >
           {cell}
         </Text>
@@ -67,6 +70,5 @@ export function SummaryTable({ metric, report }: SummaryTableProps): ReactElemen
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.touch },
   ruled: { borderTopWidth: 1, borderColor: colors.hairline },
-  name: { flex: 2 },
-  number: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
