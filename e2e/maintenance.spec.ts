@@ -149,6 +149,27 @@ test('an engineer takes equipment down and repairs it, all offline, without conf
   expect(order.downtimeStart < order.downtimeEnd).toBe(true);
 });
 
+test('work logged on an order that was completed meanwhile is kept, and cannot be saved again', async ({
+  page,
+  context,
+  hospital,
+}) => {
+  const { id: equipmentId } = await addPump(hospital);
+  const { id } = await hospital.staff.post('/work-orders', { equipmentId, description: 'It is dead.' });
+  await signIn(page, 'engineer', `work-orders/${id}`);
+  await button(page, 'Log work').click();
+  await context.setOffline(true);
+  await textbox(page, 'Work done').fill('Ordered a battery.');
+  await button(page, 'Save').click();
+  await hospital.admin.verb(`/work-orders/${id}`, 'complete', { workNote: 'Swapped it.' });
+  await context.setOffline(false);
+
+  await button(dialog(page), 'Keep my text').click();
+  await button(page, /^Edit:/).click();
+  await expect(textbox(page, 'Work done')).toHaveValue('Ordered a battery.');
+  await expect(button(page, 'Save')).toBeDisabled();
+});
+
 test('the Dashboard’s overdue work orders open a list of that many', async ({ page, hospital }) => {
   const { id: equipmentId } = await addPump(hospital);
   await hospital.staff.post('/work-orders', { equipmentId, description: 'Not late yet' });

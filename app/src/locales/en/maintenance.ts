@@ -107,7 +107,7 @@ export const maintenance = {
     completed: 'Work order completed',
     completedAtHint: 'Leave it empty for now, or set it for work done earlier.',
     downtimeEndHint: 'Left empty, it runs until the order is completed.',
-    criticalityHint: 'A repair is due in 7, 3 or 1 days.',
+    criticalityHint: 'A repair is due in 7 days if low, 3 if medium and 1 if high.',
     nextDueHint: 'Its work order is made 7 days before.',
   },
   verbs: {

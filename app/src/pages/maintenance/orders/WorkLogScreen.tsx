@@ -48,6 +48,8 @@ function WorkLogForm({ order, completes }: WorkLogFormProps): ReactElement {
   const today = useToday();
   const [opened] = useState(order);
   const refused = useRecordSync(order.id).parked.find(({ target }) => target.id === order.id);
+  // The order shows as finished while a completion waits behind the refused change.
+  const isCorrectable = refused !== undefined && refused.error?.code !== 'orderFinished';
   const typed = { ...opened, ...(refused?.body as Partial<WorkOrder>) };
   const { workNote, partsNote, downtimeStart, downtimeEnd } = typed;
 
@@ -85,7 +87,7 @@ function WorkLogForm({ order, completes }: WorkLogFormProps): ReactElement {
       title={t(completes ? 'maintenance.form.completeTitle' : 'maintenance.verbs.log')}
       subtitle={useOrderLook(order).title}
       submitLabel={completes ? t('maintenance.form.completeTitle') : undefined}
-      disabledReason={isOpenOrder(order) || refused ? null : t('errors.orderFinished')}
+      disabledReason={isOpenOrder(order) || isCorrectable ? null : t('errors.orderFinished')}
     >
       <Card>
         <TextField label={t('maintenance.fields.workNote')} multiline lines={4} {...form.field('workNote')} />
