@@ -202,6 +202,12 @@ test('a small workbook of a million tiny texts is refused by name', async () => 
   expect([status, body.message]).toEqual([422, expect.stringContaining('1000000')]);
 });
 
+test('a CSV row of ten million cells is refused by name, before it is split', async () => {
+  // Splitting would end at the open quotation mark, with another refusal.
+  const { status, body } = await preview(`Ref,Question\n1,Locked?${','.repeat(10_000_000)}"`);
+  expect([status, body.message]).toEqual([422, expect.stringContaining('5000000 cells')]);
+});
+
 test('a request past a user’s limit is refused by name, and says when to come back', async () => {
   const { staff } = await hospitalForTest({ requestsPerMinute: 20 });
   await Promise.all(times(20, () => staff.get('/me')));

@@ -50,6 +50,13 @@ function fitOf(text: string, delimiter: string): number {
   return alike >= rows.length * EVEN_SHARE ? alike / (rows.length + 1) : 0;
 }
 
+/** Stands in for the number of cells, since splitting millions of them would itself take the memory. */
+function countOf(delimiter: string, text: string): number {
+  let count = 0;
+  for (let at = text.indexOf(delimiter); at >= 0; at = text.indexOf(delimiter, at + 1)) count += 1;
+  return count;
+}
+
 function splitRows(text: string, delimiter: string): string[][] {
   const read = (options: Options): string[][] => parse(text, { ...LAYOUT, delimiter, ...options });
   try {
@@ -84,9 +91,10 @@ export function readDelimited(bytes: Buffer): Sheet {
 
   const text = withoutEmptyEnd(decoded);
   const fits = SEPARATORS.map((delimiter) => fitOf(text, delimiter));
-  const split = splitRows(text, SEPARATORS[fits.indexOf(Math.max(...fits))] ?? '\t');
+  const delimiter = SEPARATORS[fits.indexOf(Math.max(...fits))] ?? '\t';
+  requireCellsWithinLimit(countOf(delimiter, text));
+  const split = splitRows(text, delimiter);
   requireRowsWithinLimit(split.length);
-  requireCellsWithinLimit(split.reduce((sum, cells) => sum + cells.length, 0));
   const rows = tidy(split);
   requireEvenRows(rows);
   return { name: 'Sheet1', rows, merges: [], hidden: false, legacyEncoding: !/^(ascii|utf)/.test(encoding) };
