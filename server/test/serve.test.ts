@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { readFile, rm, stat } from 'node:fs/promises';
 import { request } from 'node:http';
 import { get } from 'node:https';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -29,6 +30,18 @@ test('a certificate and its key serve HTTPS and nothing else', async () => {
     'a certificate and its own key',
   );
   expect(await refusal('--tls-cert', cert, '--tls-key', `${key}x`)).toContain(`${key}x does not exist`);
+});
+
+test('a connection that never begins its TLS handshake does not keep the server from stopping', async () => {
+  const storage = await storageForTest();
+  const { cert, key } = selfSigned(storage.dataFolder, 'own');
+  const { url, stop } = await processForTest(storage, ['--tls-cert', cert, '--tls-key', key]);
+  const silent = connect(Number(new URL(url).port), '127.0.0.1').on('error', () => undefined);
+  await once(silent.resume(), 'connect');
+  // Connections are accepted in order, so the server now holds the silent one.
+  const [response] = await once(get(`${url}/health`, { ca: await readFile(cert) }), 'response');
+  response.resume();
+  expect(await stop()).toMatchObject({ status: 0, stdout: expect.stringMatching(/Stopped\.\n$/) });
 });
 
 test('plain HTTP beyond loopback must be asked for by name', async () => {

@@ -16,7 +16,11 @@ const isLoopback = (host: string): boolean => /^(localhost|::1|127(\.\d+){3})$/.
 interface Tls {
   cert: Buffer;
   key: Buffer;
+  handshakeTimeout: number;
 }
+
+/** A stop cannot cut a connection that has not finished its handshake, and Node would wait two minutes for it. */
+const HANDSHAKE_MS = 10_000;
 
 async function readTls(certFile: string, keyFile: string): Promise<Tls> {
   const tls = { cert: await readFile(certFile), key: await readFile(keyFile) };
@@ -28,7 +32,7 @@ async function readTls(certFile: string, keyFile: string): Promise<Tls> {
       `--tls-cert and --tls-key must be a certificate and its own key, in PEM and with no passphrase (${code}).`,
     );
   }
-  return tls;
+  return { ...tls, handshakeTimeout: HANDSHAKE_MS };
 }
 
 async function tlsOf({ tlsCert, tlsKey, host, allowPlainHttp }: ServeOptions): Promise<Tls | undefined> {
