@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chmod, readFile, writeFile } from 'node:fs/promises';
 import { createServer, type AddressInfo, type Socket } from 'node:net';
@@ -10,6 +11,7 @@ import { Client, PASSWORD, startEmptyServer, type TestServer } from './support';
 import { selfSigned } from './support/certificate';
 import { hqms } from './support/command';
 import { databaseForTest, storageForTest } from './support/scoped';
+import { DIST } from './support/server';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startEmptyServer()));
@@ -71,6 +73,16 @@ describe('one plain line explains', () => {
     const storage = await storageForTest();
     await chmod(storage.dataFolder, 0o500);
     expect(await failureOf(storage)).toContain('Check the path and its permissions');
+  });
+
+  test('a disk that takes no more', async () => {
+    const { dataFolder } = await storageForTest('');
+    const demo = [process.execPath, join(DIST, 'cli.js'), 'demo', '--audits', '16', '--data', dataFolder];
+    const options = { encoding: 'utf8', env: { ...process.env, DATABASE_URL: '' } } as const;
+    expect(spawnSync('sh', ['-c', 'ulimit -f 200 && exec "$@"', 'sh', ...demo], options)).toMatchObject({
+      status: 1,
+      stderr: expect.stringMatching(/^hqms: The disk refused a write[^\n]+\n$/),
+    });
   });
 
   test('a database file that is damaged', async () => {

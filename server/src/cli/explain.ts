@@ -3,6 +3,9 @@ type Failure = NodeJS.ErrnoException & { port?: number };
 const unreachable = ({ code = 'no answer' }: Failure): string =>
   `The database cannot be reached (${code}). Check DATABASE_URL, and that PostgreSQL is running.`;
 
+const unwritten = (): string =>
+  'The disk refused a write. Check its free space, quota and limit on file size.';
+
 /** Node's, SQLite's and PostgreSQL's error codes. The first match wins. */
 const BY_CODE: [RegExp, (failure: Failure) => string][] = [
   [/^(ECONNREFUSED|ECONNRESET|ENOTFOUND|ETIMEDOUT|E(HOST|NET)UNREACH|EAI_AGAIN|57P0\d)$/, unreachable],
@@ -17,6 +20,7 @@ const BY_CODE: [RegExp, (failure: Failure) => string][] = [
   ],
   [/^ENOENT$/, ({ path }) => `${path} does not exist.`],
   [/^EISDIR$/, () => 'That is a folder, and a file is needed.'],
+  [/^(EFBIG|SQLITE_IOERR.*)$/, unwritten],
   [/^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/, () => 'The disk is full.'],
   [
     /^(EACCES|EPERM|EROFS|ENOTDIR|EEXIST)$/,
@@ -30,12 +34,14 @@ const BY_CODE: [RegExp, (failure: Failure) => string][] = [
   [/^SQLITE_BUSY/, () => 'Another command is writing to this data. Try again when it has finished.'],
 ];
 
-/** Failures of libraries that give no code. */
+/** Failures that have no code of their own. */
 const BY_MESSAGE: [RegExp, (failure: Failure) => string][] = [
   [
     /^Could not locate the bindings file/,
     () => 'SQLite was not built. Install again, allowing the install script of better-sqlite3.',
   ],
+  // SQLite rolls back by itself when it cannot write, and Kysely's own rollback then hides the cause.
+  [/^cannot rollback - no transaction is active/, unwritten],
   [/^Connection terminated|^timeout exceeded when trying to connect/, unreachable],
   [/^The server does not support SSL/, () => 'DATABASE_URL asks for TLS, but PostgreSQL does not offer it.'],
   [/^SASL:.*client password/, () => 'PostgreSQL asks for a password, and DATABASE_URL has none.'],
