@@ -1,4 +1,3 @@
-import type { InferType } from 'yup';
 import { addDays, type Day } from '../calendar';
 import { refuseField } from '../errors';
 import { isOverseer, type Membership } from '../records';
@@ -35,7 +34,6 @@ export const reportQuerySchema = field.shape({
   /** The JSON reply then holds the exported file too, so that a device can export it offline. */
   withCsv: field.flag(),
 });
-export type ReportQuery = InferType<typeof reportQuerySchema>;
 
 export const lastDays = (count: number, today: Day): Period => ({
   from: addDays(today, 1 - count),

@@ -6,7 +6,7 @@ import { withQuestions } from './plans';
 import { previousOf } from './previous';
 import { auditTable, itemsOf } from './tables';
 
-export async function auditDetail(db: Db, audit: Audit): Promise<AuditDetail> {
+async function auditDetail(db: Db, audit: Audit): Promise<AuditDetail> {
   const planned = await withQuestions(db, audit);
   const items = audit.startedAt ? await itemsOf(db, audit.id) : [];
   const actions = audit.actionCount > 0 ? await actionsOfAudit(db, audit.id) : [];

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createSecureContext } from 'node:tls';
+import type { Tls } from '../http/app';
 import { startServer, type ServiceOptions } from '../http/server';
 import { warnOfMissingPhotos } from './existingData';
 
@@ -12,12 +13,6 @@ export interface ServeOptions {
 }
 
 const isLoopback = (host: string): boolean => /^(localhost|::1|127(\.\d+){3})$/.test(host);
-
-interface Tls {
-  cert: Buffer;
-  key: Buffer;
-  handshakeTimeout: number;
-}
 
 /** A stop cannot cut a connection that has not finished its handshake, and Node would wait two minutes for it. */
 const HANDSHAKE_MS = 10_000;

@@ -12,9 +12,15 @@ import { acceptJson } from './json';
 import { addRoutes } from './routes';
 import { addWebApp } from './webApp';
 
+export interface Tls {
+  cert: Buffer;
+  key: Buffer;
+  handshakeTimeout: number;
+}
+
 export interface HttpOptions {
   webFolder: string;
-  tls?: { cert: Buffer; key: Buffer };
+  tls?: Tls;
   requestsPerMinute?: number;
   /** Pages on other origins that may call the API, such as the development server's. */
   allowedOrigins?: string[];

@@ -51,7 +51,8 @@ export function addRoutes(app: FastifyInstance, services: Services, requestsPerM
   const rateOf = app.createRateLimit({
     max: requestsPerMinute,
     timeWindow: 60_000,
-    keyGenerator: (request) => request.caller?.accountId ?? request.ip,
+    // Behind a proxy all strangers share an address, and a flood of sign-ins must not fail `/health` or a refresh.
+    keyGenerator: (request) => request.caller?.accountId ?? `${request.ip} ${request.routeOptions.url}`,
   });
 
   /** Runs before the body is read, so that a stranger cannot make the server hold one. */

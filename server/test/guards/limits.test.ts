@@ -216,6 +216,13 @@ test('a request past a user’s limit is refused by name, and says when to come 
   expect(headers.get('retry-after')).toMatch(/^\d+$/);
 });
 
+test('a flood of sign-ins leaves the health check answering', async () => {
+  const { staff } = await hospitalForTest({ requestsPerMinute: 20 });
+  const replies = await Promise.all(times(21, () => staff.send('POST', '/auth/session', {})));
+  expect(replies.map(({ status }) => status)).toContain(429);
+  expect((await staff.send('GET', '/health')).status).toBe(200);
+});
+
 test('an audit of the largest checklist is started and read', async () => {
   const { id } = await h.planAudit(questions(2_000));
   expect((await admin.post(`/audits/${id}/start`, { version: 1 })).items).toHaveLength(2_000);
