@@ -44,8 +44,8 @@ export function RowContent({
           ) : null}
         </View>
         {status && <Pill {...status} />}
+        {trailing}
       </View>
-      {trailing}
     </>
   );
 }
@@ -81,7 +81,7 @@ export function Rows({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   rows: { marginVertical: -space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.gap, minHeight: 56, paddingVertical: 11 },
-  // A long status drops under the words instead of squeezing them.
+  // A long status or mark drops under the words instead of squeezing them.
   middle: {
     flex: 1,
     flexDirection: 'row',
