@@ -65,6 +65,27 @@ test('check 7: a high complaint of a Monday is due on Wednesday, and needs text 
   await expect(button(page, 'Reopen')).toHaveCount(0);
 });
 
+test('a time that is none stays as typed, and Save scrolls to its error', async ({ page, hospital }) => {
+  await page.setViewportSize(PHONE);
+  await signIn(page, 'officer', 'complaints');
+  await fillComplaint(page, 'Call bell');
+  await chooseDay(page, 'Received', '2025-03-10');
+  const time = textbox(page, 'Time of Received');
+  await time.clear();
+  await time.pressSequentially('1275');
+  await textbox(page, 'Description').click();
+  const error = page.getByText('Write a time from 00:00 to 23:59.');
+  await expect(time).not.toBeInViewport();
+  await button(page, 'Save').click();
+  await expect(error).toBeInViewport({ ratio: 1 });
+  await expect(time).toHaveValue('1275');
+  expect((await hospital.officer.get('/complaints')).items).toEqual([]);
+
+  await time.fill('1255');
+  await button(page, 'Save').click();
+  await expect(shown(page, /10 Mar 2025, 12:55/)).toBeVisible();
+});
+
 test('check 9: a complaint made offline reaches a second device, and nothing stays pending', async ({
   page,
   context,

@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { localDay, toInstant, type Day, type Instant } from '@hqms/domain/calendar';
+import { isInstant, localDay, toInstant, type Day, type Instant } from '@hqms/domain/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,20 +42,26 @@ interface DateTimeFieldProps extends Omit<DayFieldProps, 'value' | 'onChange'> {
 }
 
 const CLOCK_TIME = /^([01]?\d|2[0-3])[:.]?([0-5]\d)$/;
+/** Stands between a day and a time that cannot be read. No instant holds it, and a field of one line cannot. */
+const UNREAD = '\n';
 
-/** A day and a 24-hour time on the organisation's clock. */
+/** A day and a 24-hour time on the organisation's clock. What is no time stays in view and fails the form's check. */
 export function DateTimeField(props: DateTimeFieldProps): ReactElement {
-  const { value, onChange, onClear, min, max, ...field } = props;
+  const { value, onChange, onClear, min, max, error, ...field } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const { timeZone } = useOrganisation();
-  // Half-typed text. On leaving the field it gives way to the last whole time.
+  // The text as typed, such as `930`, until the field is left.
   const [typed, setTyped] = useState<string | null>(null);
   const shown = value ?? toInstant(Date.now());
+  const isRead = isInstant(shown);
+  const [day = '', time = ''] = isRead
+    ? [localDay(shown, timeZone), format.time(shown)]
+    : shown.split(UNREAD);
 
   function change(day: Day, time: string): void {
     const [, hours, minutes] = CLOCK_TIME.exec(time.trim()) ?? [];
-    if (hours === undefined) return;
+    if (hours === undefined) return onChange(day + UNREAD + time);
     const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
     onChange(
       toInstant(new TZDate(year, month - 1, date, Number(hours), Number(minutes), timeZone).getTime()),
@@ -63,14 +69,14 @@ export function DateTimeField(props: DateTimeFieldProps): ReactElement {
   }
 
   return (
-    <FieldFrame {...field}>
+    <FieldFrame {...field} error={error && (isRead ? error : t('common.form.badTime'))}>
       <View style={styles.parts}>
         <DayField
           label={field.label}
           hideLabel
           disabled={field.disabled}
-          value={value && localDay(value, timeZone)}
-          onChange={(day) => change(day, format.time(shown))}
+          value={value && day}
+          onChange={(next) => change(next, time)}
           {...{ onClear, min, max }}
           style={styles.day}
         />
@@ -81,10 +87,10 @@ export function DateTimeField(props: DateTimeFieldProps): ReactElement {
           placeholder={t('common.form.time')}
           inputMode="numeric"
           maxLength={5}
-          value={typed ?? (value ? format.time(value) : '')}
-          onChange={(time) => {
-            setTyped(time);
-            change(localDay(shown, timeZone), time);
+          value={typed ?? (value ? time : '')}
+          onChange={(text) => {
+            setTyped(text);
+            change(day, text);
           }}
           onBlur={() => setTyped(null)}
           style={styles.time}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, size, space, tones } from '../../theme';
 import { Text } from '../base/Text';
+import { useFirstError } from './firstError';
 
 export interface FieldProps {
   label: string;
@@ -19,8 +20,9 @@ export interface FieldProps {
 export function FieldFrame(props: FieldProps & { children: ReactNode }): ReactElement {
   const { label, hideLabel, optional, hint, error, style, children } = props;
   const { t } = useTranslation();
+  const field = useFirstError(error !== undefined);
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={field} style={[styles.frame, style]}>
       {!hideLabel && (
         <Text variant="label" aria-hidden>
           {label}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../base/Notice';
 import { Button } from '../controls/Button';
 import { Screen, type ScreenProps } from '../layout/Screen';
+import { FailedSaveContext, useFailedSave } from './firstError';
 import { useLeaveGuard } from './leaveGuard';
 import type { FormState } from './useForm';
 
@@ -17,8 +18,9 @@ interface FormScreenProps extends Omit<ScreenProps, 'dock'> {
 
 /** A screen of `Card`s with fields. It docks the save button, shows failures and guards unsaved input. */
 export function FormScreen(props: FormScreenProps): ReactElement {
-  const { form, submitLabel, disabledReason, otherActions, toolbar, dockNote, ...screen } = props;
+  const { form, submitLabel, disabledReason, otherActions, toolbar, dockNote, children, ...screen } = props;
   const { t } = useTranslation();
+  const [failedSave, onOutcome] = useFailedSave();
   useLeaveGuard(form);
   return (
     <Screen
@@ -39,10 +41,12 @@ export function FormScreen(props: FormScreenProps): ReactElement {
             busy={form.submitting}
             disabledReason={disabledReason}
             hideReason
-            onPress={() => void form.submit()}
+            onPress={() => void form.submit().then(onOutcome)}
           />
         </>
       }
-    />
+    >
+      <FailedSaveContext value={failedSave}>{children}</FailedSaveContext>
+    </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OnKeyboard, TypingScrollView } from '../../device/keyboard';
@@ -8,6 +8,7 @@ import { SyncBanner } from '../sync/SyncBanner';
 import { ClearanceContext, useBottomClearance, useFloatingGap } from './clearance';
 import { Dock } from './Dock';
 import { Glow } from './Glow';
+import { RevealContext } from './reveal';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ScreenProps extends ScreenHeaderProps {
@@ -66,19 +67,28 @@ export function Screen(props: ScreenProps): ReactElement {
 interface ScrollPaneProps {
   children: ReactNode;
   inset?: number;
-  ref?: Ref<ScrollView>;
 }
 
 /** A scrolling column of cards whose end stays clear of the tab bar, dock and keyboard. */
-export function ScrollPane({ children, inset = 0, ref }: ScrollPaneProps): ReactElement {
+export function ScrollPane({ children, inset = 0 }: ScrollPaneProps): ReactElement {
   const paddingBottom = useBottomClearance();
+  const pane = useRef<ScrollView>(null);
+  const column = useRef<View>(null);
+  const reveal = useCallback((part: View) => {
+    if (column.current)
+      part.measureLayout(column.current, (_, top) =>
+        pane.current?.scrollTo({ y: Math.max(0, top - space.card) }),
+      );
+  }, []);
   return (
     <TypingScrollView
-      ref={ref}
+      ref={pane}
       style={styles.fill}
       contentContainerStyle={{ paddingBottom, paddingHorizontal: inset }}
     >
-      <View style={styles.column}>{children}</View>
+      <View ref={column} style={styles.column}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
     </TypingScrollView>
   );
 }

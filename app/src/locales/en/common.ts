@@ -77,6 +77,7 @@ export const common = {
     timeOf: 'Time of {{label}}',
     typeDay: 'Date (day/month/year)',
     badDay: 'Write a real date, such as {{example}}.',
+    badTime: 'Write a time from 00:00 to 23:59.',
     dayOutOfRange: 'This date cannot be chosen here.',
   },
   photos: {

@@ -79,6 +79,7 @@ export const common: typeof english = {
     timeOf: 'Hora de {{label}}',
     typeDay: 'Fecha (día/mes/año)',
     badDay: 'Escriba una fecha real, como {{example}}.',
+    badTime: 'Escriba una hora entre 00:00 y 23:59.',
     dayOutOfRange: 'Aquí no se puede elegir esta fecha.',
   },
   photos: {

@@ -1,3 +1,4 @@
+import { isInstant } from '@hqms/domain/calendar';
 import {
   CHANNELS,
   COMPLAINANT_TYPES,
@@ -31,7 +32,8 @@ export function ComplaintForm({ complaint }: { complaint?: Complaint }): ReactEl
   const form = useComplaintForm(complaint);
   const { severity, receivedAt, patientRef } = form.values;
 
-  function dueNote(): string {
+  function dueNote(): string | null {
+    if (!isInstant(receivedAt)) return null;
     if (!severity) return t('complaints.form.dueUnknown');
     const isAsStored = complaint?.severity === severity && complaint.receivedAt === receivedAt;
     const due = isAsStored ? complaint.responseDue : responseDueOf({ severity, receivedAt }, organisation);
