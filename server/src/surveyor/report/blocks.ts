@@ -8,7 +8,7 @@ const PHOTO_GAP = 6;
 const PHOTOS_ACROSS = 2;
 
 /** The room beside a label. */
-export const VALUE_WIDTH = WIDTH - LABEL_WIDTH - 4 * CELL_PADDING;
+const VALUE_WIDTH = WIDTH - LABEL_WIDTH - 4 * CELL_PADDING;
 
 export type Fact = [label: string, value: string | Content[] | null];
 
