@@ -180,4 +180,5 @@ test('offline on a phone, a new action is legible, and keeps its audit from bein
   await button(page, 'Back').click();
   await expect(shown(page, 'My work')).toBeVisible();
   await expect(shown(page, 'Ready to close')).toHaveCount(0);
+  await expect(button(page, /^Medicines storage/)).toHaveCount(0);
 });

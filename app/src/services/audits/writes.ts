@@ -12,7 +12,7 @@ import type { Workspace } from '../../sync';
 import { writesOf, type Label, type Seen, type VerbWrite } from '../core/writes';
 import { auditName } from './labels';
 import { planWritesOf, type PlanWrites } from './planWrites';
-import { actionsOf, auditResource, itemResource, itemsOf, type HeldAudit } from './resource';
+import { actionsOf, auditResource, itemResource, itemsOf, withProgress, type HeldAudit } from './resource';
 import { roundWritesOf, type RoundWrites } from './roundWrites';
 
 export interface AuditWrites extends PlanWrites, RoundWrites {
@@ -77,7 +77,13 @@ export function auditWritesOf(workspace: Workspace): AuditWrites {
         return {
           body: { conclusion },
           rule: (audit, occasion) =>
-            completeAudit(audit, { conclusion }, items, actionsOf(workspace, id), occasion),
+            completeAudit(
+              withProgress(workspace, audit),
+              { conclusion },
+              items,
+              actionsOf(workspace, id),
+              occasion,
+            ),
         };
       });
     },
