@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { withComparison } from '../src/surveyor/comparisonSeal';
 import { fingerprintOf } from '../src/surveyor/sealForm';
 import { form, photo, startHospital, type Hospital } from './support';
-import { closedRecord, PHOTOS } from './support/closedRecord';
+import { closedRecord, idOf, PHOTOS } from './support/closedRecord';
 import { auditReadyToClose, closedAudit, pdfText } from './support/surveyor';
 
 let hospital: Hospital;
@@ -26,10 +27,19 @@ async function tamper(table: string, id: string, column: string, change: (old: n
 
 describe('the form', () => {
   const digests = new Map(PHOTOS.map((id, index) => [id, `${index}`.repeat(64)]));
+  const previous = {
+    auditId: idOf(7),
+    score: 50,
+    completedAt: '2026-02-10T09:30:00.000Z',
+    sections: [{ section: 'Security', score: 0 }],
+    failures: { [idOf(11)]: 1, [idOf(10)]: 2 },
+  };
 
   test('gives the fingerprint that issued reports carry', () => {
-    expect(fingerprintOf(closedRecord(), digests)).toBe(
-      '9904584a0113fbf0c573807118e157986ff4c865f7ba341dc8230ff71fefe235',
+    const own = fingerprintOf(closedRecord(), digests);
+    expect(own).toBe('9904584a0113fbf0c573807118e157986ff4c865f7ba341dc8230ff71fefe235');
+    expect(withComparison(own, previous)).toBe(
+      'a9ee8f8f2b6d883d27c0323a86b1f788bf9fbf49b3848258f07dd049b41e8b81',
     );
   });
 
@@ -41,7 +51,15 @@ describe('the form', () => {
       items: items.map(upgraded).reverse(),
       actions: actions.map(upgraded),
     };
+    const reordered = upgraded({ ...previous, failures: { [idOf(10)]: 2, [idOf(11)]: 1 } });
     expect(fingerprintOf(later, digests)).toBe(fingerprintOf(closedRecord(), digests));
+    expect(withComparison('', reordered)).toBe(withComparison('', previous));
+  });
+
+  test('covers the comparison with earlier audits', () => {
+    const changes = [{}, { score: 51 }, { completedAt: '' }, { sections: [] }, { failures: {} }];
+    const prints = changes.map((change) => withComparison('', { ...previous, ...change }));
+    expect(new Set(prints).size).toBe(changes.length);
   });
 });
 
@@ -133,6 +151,24 @@ describe('a closed audit', () => {
         await undo();
       }
     }
+    expect((await sealOf(audit)).intact).toBe(true);
+  });
+
+  test('keeps the comparison that it was sealed with', async () => {
+    const { officer } = hospital;
+    const earlier = await hospital.answeredAudit(['nonCompliant', 'compliant', 'na', 'na']);
+    await officer.verb(`/audits/${earlier.id}`, 'complete');
+    const audit = await closedAudit(
+      hospital,
+      earlier.questions.map(({ id }: { id: string }) => ({ id, question: 'Asked again' })),
+    );
+    const report = async () => pdfText(await officer.get(`${audit.path}/report.pdf`));
+    const issued = await report();
+    expect(issued).toMatch(/Previous audit: 50\.0.*Repeat finding: failed 2/);
+
+    await officer.verb(`/audits/${earlier.id}`, 'reopen', { reason: 'A wrong answer' });
+    expect(await report()).toBe(issued);
+    expect((await officer.get(audit.path)).previous).toMatchObject({ auditId: earlier.id, score: 50 });
     expect((await sealOf(audit)).intact).toBe(true);
   });
 

@@ -8,6 +8,7 @@ import { Client, signIn } from './support';
 import { fillAsFirstRelease, FIRST_RELEASE } from './support/firstRelease';
 import { databaseForTest, processForTest, storageForTest } from './support/scoped';
 import { DIST } from './support/server';
+import { pdfText } from './support/surveyor';
 
 const { steps, storedOn, closedAudit, fingerprint, rowsOf } = FIRST_RELEASE;
 
@@ -52,6 +53,7 @@ test('after the upgrade every row, password, photo and seal stands, and work car
   const admin = Object.assign(new Client(server), { identity: 'admin@example.org' });
   await signIn(admin);
   expect(await admin.get(`${closedAudit}/seal`)).toMatchObject({ intact: true, fingerprint });
+  expect(await pdfText(await admin.get(`${closedAudit}/report.pdf`))).toMatch(/audits\s+are\s+not\s+covered/);
   const [photo] = rowsOf('attachments');
   expect(sha256(await admin.get(`/attachments/${photo.id}/content`))).toBe(photo.sha256);
   expect((await admin.get('/audit-logs')).items).toHaveLength(rowsOf('auditLogs').length);

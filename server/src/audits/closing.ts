@@ -4,14 +4,22 @@ import { actionsOfAudit } from '../actions/table';
 import { changeRoute } from '../records/resource';
 import type { Write } from '../records/write';
 import { fingerprintAtClosing } from '../surveyor/seal';
+import { withQuestions } from './plans';
+import { compareNow } from './previous';
 import { audits } from './resource';
 import { auditTable } from './tables';
 
 export async function closeAndSeal(write: Write, audit: Audit): Promise<Audit> {
   write.notBefore(write.now);
   const closed = closeAudit(audit, await actionsOfAudit(write.db, audit.id), write);
-  const fingerprint = await fingerprintAtClosing(write.db, closed);
-  return write.update(auditTable, audit, { ...closed, fingerprint }, { action: 'close' });
+  const previous = await compareNow(write.db, await withQuestions(write.db, audit));
+  const fingerprint = await fingerprintAtClosing(write.db, closed, previous);
+  return write.update(
+    auditTable,
+    audit,
+    { ...closed, fingerprint },
+    { action: 'close', logged: { previous } },
+  );
 }
 
 export const closeRoute = changeRoute(audits, {

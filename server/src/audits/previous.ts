@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db/open';
 import { prepared } from '../db/prepared';
 import type { Schema } from '../db/schema';
+import { closingEntryOf, type Comparison } from './closingEntry';
 import { planById, planIdOf } from './plans';
 
 type Outcome = Schema['auditOutcomes'];
@@ -81,7 +82,7 @@ async function unfixedQuestions(db: Db, auditId: Id): Promise<Id[]> {
 }
 
 /** A run of failures ends at an audit that asked the question and did not fail it. Audits that did not ask are passed over. */
-export async function previousOf(db: Db, audit: PlannedAudit): Promise<PreviousAudit | null> {
+export async function compareNow(db: Db, audit: PlannedAudit): Promise<Comparison | null> {
   const running = new Set(audit.questions.map((question) => question.id));
   const failures: Record<Id, number> = {};
   let previous: Outcome | undefined;
@@ -100,5 +101,12 @@ export async function previousOf(db: Db, audit: PlannedAudit): Promise<PreviousA
   if (!previous) return null;
   const { auditId, score, completedAt } = previous;
   const sections = JSON.parse(previous.sections) as SectionScore[];
-  return { auditId, score, completedAt, sections, failures, unfixed: await unfixedQuestions(db, auditId) };
+  return { auditId, score, completedAt, sections, failures };
+}
+
+/** A closed audit keeps the comparison that it was sealed with, whatever becomes of earlier audits. */
+export async function previousOf(db: Db, audit: PlannedAudit): Promise<PreviousAudit | null> {
+  const sealed = audit.status === 'closed' ? (await closingEntryOf(db, audit.id)).previous : undefined;
+  const previous = sealed === undefined ? await compareNow(db, audit) : sealed;
+  return previous && { ...previous, unfixed: await unfixedQuestions(db, previous.auditId) };
 }

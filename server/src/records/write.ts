@@ -17,6 +17,8 @@ export interface Note {
   reason?: string | null;
   /** Columns that the record does not show. They are stored and logged beside its fields. */
   hidden?: { old?: AnyRow; new: AnyRow };
+  /** Values that an update's log entry keeps, and no column. */
+  logged?: AnyRow;
 }
 
 type LogRow = Omit<Schema['auditLogs'], 'seq'>;
@@ -123,7 +125,7 @@ export class Write<Actor extends Membership | undefined = Membership> implements
     const old = Object.fromEntries(Object.keys(changes).map((name) => [name, (before as AnyRow)[name]]));
     await this.log(table, stored, note, {
       old: { ...old, ...note.hidden?.old },
-      new: { ...changes, ...note.hidden?.new },
+      new: { ...changes, ...note.hidden?.new, ...note.logged },
     });
     return { ...after, ...stored };
   }

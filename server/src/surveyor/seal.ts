@@ -1,18 +1,25 @@
 import type { Audit } from '@hqms/domain/audits';
-import type { Diff, Seal } from '@hqms/domain/history';
+import type { Seal } from '@hqms/domain/history';
 import type { Id } from '@hqms/domain/records';
 import { readFile } from 'node:fs/promises';
+import { closingEntryOf, type Comparison } from '../audits/closingEntry';
 import type { Db } from '../db/open';
 import { sha256 } from '../files/digest';
 import type { JobContext } from '../records/jobs';
+import { withComparison } from './comparisonSeal';
 import type { AuditRecord } from './record';
 import { fingerprintOf, type PhotoDigests } from './sealForm';
 import { photosOf, recordOf } from './store';
 
 /** Uses the digests taken at upload: closing reads no files, and cannot bless a photo swapped since. */
-export async function fingerprintAtClosing(db: Db, closed: Audit): Promise<string> {
+export async function fingerprintAtClosing(
+  db: Db,
+  closed: Audit,
+  previous: Comparison | null,
+): Promise<string> {
   const photos = await photosOf(db, closed.id);
-  return fingerprintOf(await recordOf(db, closed), new Map(photos.map((photo) => [photo.id, photo.sha256])));
+  const digests = new Map(photos.map((photo) => [photo.id, photo.sha256]));
+  return withComparison(fingerprintOf(await recordOf(db, closed), digests), previous);
 }
 
 function unlessMissing(error: NodeJS.ErrnoException): undefined {
@@ -42,18 +49,12 @@ export async function digestPhotos(
   return digests;
 }
 
-/** The log cannot be edited, so its copy outranks the one on the audit. */
-async function recordedFingerprint(db: Db, audit: Audit): Promise<string | null> {
-  const entries = db.selectFrom('auditLogs').select('diff').where('entityId', '=', audit.id);
-  const closing = await entries.where('action', '=', 'close').orderBy('seq').executeTakeFirst();
-  const logged = closing && (JSON.parse(closing.diff) as Diff).new?.fingerprint;
-  return typeof logged === 'string' ? logged : audit.fingerprint;
-}
-
 export async function sealOf(db: Db, record: AuditRecord, digests: PhotoDigests): Promise<Seal> {
   const { audit } = record;
-  const recorded = await recordedFingerprint(db, audit);
+  // The log cannot be edited, so its copy outranks the one on the audit.
+  const { fingerprint: recorded = audit.fingerprint, previous } = await closingEntryOf(db, audit.id);
   if (recorded === null && audit.status !== 'closed') return { fingerprint: null, recorded, intact: null };
-  const fingerprint = fingerprintOf(record, digests);
+  const own = fingerprintOf(record, digests);
+  const fingerprint = previous === undefined ? own : withComparison(own, previous);
   return { fingerprint, recorded, intact: fingerprint === recorded && fingerprint === audit.fingerprint };
 }

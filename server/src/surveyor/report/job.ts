@@ -1,5 +1,6 @@
 import type { Id } from '@hqms/domain/records';
 import sharp from 'sharp';
+import { closingEntryOf } from '../../audits/closingEntry';
 import { withQuestions } from '../../audits/plans';
 import { previousOf } from '../../audits/previous';
 import type { JobContext } from '../../records/jobs';
@@ -43,6 +44,7 @@ export async function makeReport(order: ExportOrder, context: JobContext): Promi
     questions: planned.questions,
     names: await namesIn(db),
     previous: await previousOf(db, planned),
+    isPreviousSealed: (await closingEntryOf(db, audit.id)).previous !== undefined,
     seal: await sealOf(db, record, digests),
   };
   return renderReport(source, WORDS[language]);

@@ -14,6 +14,7 @@ export interface ReportSource extends AuditRecord {
   /** Printed in place of the items until the audit starts. */
   questions: AuditQuestion[];
   previous: PreviousAudit | null;
+  isPreviousSealed: boolean;
   seal: Seal;
   /** Page-sized JPEGs, by id. A photo that could not be read has no entry. */
   photos: ReadonlyMap<Id, Buffer>;

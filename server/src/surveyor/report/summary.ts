@@ -97,7 +97,7 @@ export function conclusion({ audit }: ReportSource, pen: Pen): Content[] {
   return audit.conclusion ? [pen.text(pen.words.conclusion, TYPE.heading), pen.text(audit.conclusion)] : [];
 }
 
-export function sealBox({ seal }: ReportSource, pen: Pen): Content[] {
+export function sealBox({ seal, isPreviousSealed }: ReportSource, pen: Pen): Content[] {
   if (seal.fingerprint === null) return [];
   const { words } = pen;
   const print = (fingerprint: string): Content =>
@@ -111,7 +111,7 @@ export function sealBox({ seal }: ReportSource, pen: Pen): Content[] {
         pen.text(words.fingerprint, TYPE.muted),
         print(seal.recorded ?? '–'),
         ...verdict,
-        pen.text(words.sealScope, { ...TYPE.small, marginTop: 3 }),
+        pen.text(isPreviousSealed ? words.sealScope : words.firstSealScope, { ...TYPE.small, marginTop: 3 }),
       ],
       seal.intact ? INK.wash : INK.badWash,
     ),

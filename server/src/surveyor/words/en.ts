@@ -88,6 +88,9 @@ export const en = {
   broken:
     'The stored record no longer matches this fingerprint. It was changed after closing, and now gives:',
   sealScope:
+    'It covers this audit’s details, answers, actions and photos, and its comparison with earlier audits. ' +
+    'Names are shown as they are today.',
+  firstSealScope:
     'It covers this audit’s details, answers, actions and photos. Names are shown as they are today, and ' +
     'comparisons with earlier audits are not covered.',
   missingCharacters:

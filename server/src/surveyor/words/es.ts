@@ -88,6 +88,9 @@ export const es: typeof en = {
   intact: 'El registro guardado coincidía con esta huella al emitir este informe.',
   broken: 'El registro guardado ya no coincide con esta huella. Se cambió tras el cierre y ahora da:',
   sealScope:
+    'Abarca los datos, respuestas, acciones y fotos de esta auditoría, y su comparación con las anteriores. ' +
+    'Los nombres son los actuales.',
+  firstSealScope:
     'Abarca los datos, respuestas, acciones y fotos de esta auditoría. Los nombres son los actuales, y no ' +
     'abarca las comparaciones con auditorías anteriores.',
   missingCharacters:
