@@ -4,12 +4,12 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@hqms/domain/records';
 import Fastify, { type FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 import type { Services } from '../records/context';
 import { sendError } from './errors';
 import { tuneHeap } from './heap';
 import { acceptJson } from './json';
 import { addRoutes } from './routes';
+import { securityHeaders } from './securityHeaders';
 import { addWebApp } from './webApp';
 
 export interface Tls {
@@ -26,14 +26,6 @@ export interface HttpOptions {
   allowedOrigins?: string[];
 }
 
-const CONTENT_POLICY = {
-  'img-src': ["'self'", 'blob:', 'data:'],
-  'connect-src': ["'self'", 'blob:', 'data:'],
-  'style-src': ["'self'", "'unsafe-inline'"],
-  'font-src': ["'self'"],
-  'upgrade-insecure-requests': null,
-};
-
 export async function createApp(services: Services, options: HttpOptions): Promise<FastifyInstance> {
   tuneHeap();
   const app = Fastify({
@@ -46,9 +38,11 @@ export async function createApp(services: Services, options: HttpOptions): Promi
   });
   app.setErrorHandler(sendError);
   acceptJson(app);
-  // Helmet's Fastify plug-in would work out the same headers again for every request.
-  const secure = helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } });
-  app.addHook('onRequest', (request, reply, next) => secure(request.raw, reply.raw, () => next()));
+  const headers = securityHeaders();
+  app.addHook('onRequest', (_request, reply, next) => {
+    reply.headers(headers);
+    next();
+  });
   if (options.allowedOrigins) {
     await app.register(cors, { origin: options.allowedOrigins, methods: ['GET', 'POST', 'PATCH', 'DELETE'] });
   }

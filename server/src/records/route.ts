@@ -52,10 +52,15 @@ export function callerOf({ caller }: Call): Caller {
   return caller;
 }
 
-export function readingOf(call: Call): Reading {
+export function memberOf(call: Call): Pick<Reading, 'actor' | 'organisation'> {
   const { membership, organisation } = callerOf(call);
   if (!membership || !organisation) throw new Refusal('noMembership');
-  return readingFor(call.services, membership, organisation);
+  return { actor: membership, organisation };
+}
+
+export function readingOf(call: Call): Reading {
+  const { actor, organisation } = memberOf(call);
+  return readingFor(call.services, actor, organisation);
 }
 
 /** The `:id` of the path. One that is no id names no record. */

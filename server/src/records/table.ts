@@ -37,26 +37,36 @@ const STORED_COLUMNS: Record<keyof Stored, ColumnKind> = {
   changedById: 'plain',
 };
 
-const columnLists = new WeakMap<object, [string, ColumnKind][]>();
-
-function columnsOf<T extends Stored>(table: Table<T>): [string, ColumnKind][] {
-  let columns = columnLists.get(table);
-  if (!columns) columnLists.set(table, (columns = Object.entries({ ...STORED_COLUMNS, ...table.columns })));
-  return columns;
+interface Layout {
+  columns: Map<string, ColumnKind>;
+  decoder: Decoder;
+  copier: Decoder;
 }
 
-const decoders = new WeakMap<object, Decoder>();
+const layouts = new WeakMap<object, Layout>();
 
-export function decode<T extends Stored>(table: Table<T>, row: object): T {
-  let decoder = decoders.get(table);
-  if (!decoder) decoders.set(table, (decoder = compileDecoder(columnsOf(table))));
-  return decoder(row) as T;
+function layoutOf<T extends Stored>(table: Table<T>): Layout {
+  let layout = layouts.get(table);
+  if (!layout) {
+    const columns: [string, ColumnKind][] = Object.entries({ ...STORED_COLUMNS, ...table.columns });
+    const copier = compileDecoder(columns.map(([name]) => [name, 'plain']));
+    layouts.set(table, (layout = { columns: new Map(columns), decoder: compileDecoder(columns), copier }));
+  }
+  return layout;
 }
+
+export const decode = <T extends Stored>(table: Table<T>, row: object): T =>
+  layoutOf(table).decoder(row) as T;
+
+/** A copy of the record, without what it was only served with. */
+export const storedCopy = <T extends Stored>(table: Table<T>, record: T): T =>
+  layoutOf(table).copier(record) as T;
 
 /** Those of `values` that the table stores. */
 export function storedValues<T extends Stored>(table: Table<T>, values: Partial<T>): AnyRow {
   const kept: AnyRow = {};
-  for (const [name] of columnsOf(table)) if (name in values) kept[name] = (values as AnyRow)[name];
+  for (const name of layoutOf(table).columns.keys())
+    if (name in values) kept[name] = (values as AnyRow)[name];
   return kept;
 }
 
@@ -68,9 +78,11 @@ export function encode<T extends Stored>(table: Table<T>, values: Partial<T>, re
   const row: AnyRow = { ...table.derived?.(record) };
   const texts = table.searchable?.(record) ?? [];
   if (!before || !isSameValue(texts, table.searchable?.(before) ?? [])) row.search = searchText(texts);
-  for (const [name, kind] of columnsOf(table)) {
-    const value = (values as AnyRow)[name];
-    if (value === undefined) continue;
+  const { columns } = layoutOf(table);
+  for (const name in values) {
+    const value: unknown = values[name];
+    const kind = columns.get(name);
+    if (value === undefined || !kind) continue;
     if (kind === 'plain' || value === null) row[name] = value;
     else row[name] = kind === 'flag' ? Number(value) : JSON.stringify(value);
   }

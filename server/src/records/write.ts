@@ -9,7 +9,7 @@ import type { Db } from '../db/open';
 import type { Schema } from '../db/schema';
 import { nowOf, type Services } from './context';
 import { insertRows, lockRows, updateRow } from './rows';
-import { anyTable, decode, encode, storedValues, type AnyRow, type Table } from './table';
+import { anyTable, decode, encode, storedCopy, storedValues, type AnyRow, type Table } from './table';
 
 export interface Note {
   /** What the log calls this change. `create` or `update` when left out. */
@@ -85,7 +85,7 @@ export class Write<Actor extends Membership | undefined = Membership> implements
   async insertMany<T extends Stored>(table: Table<T>, records: readonly T[], note: Note = {}): Promise<void> {
     await this.insertParts(table, records, note.hidden?.new);
     const diffOf = (record: T): Diff => ({
-      new: { ...changedFields({}, storedValues(table, record)), ...note.hidden?.new },
+      new: { ...changedFields({}, storedCopy(table, record)), ...note.hidden?.new },
     });
     await this.storeLog(
       records.map((record) => this.logRow(table, record, { action: 'create', ...note }, diffOf(record))),
@@ -139,7 +139,7 @@ export class Write<Actor extends Membership | undefined = Membership> implements
   async remove<T extends Stored>(table: Table<T>, record: T, note: Note): Promise<void> {
     await anyTable(this.db).deleteFrom(table.name).where('id', '=', record.id).execute();
     this.held.delete(table.name + record.id);
-    await this.log(table, record, note, { old: changedFields({}, storedValues(table, record)) });
+    await this.log(table, record, note, { old: changedFields({}, storedCopy(table, record)) });
   }
 
   /** Logs an event on `record`. */
@@ -168,10 +168,10 @@ export class Write<Actor extends Membership | undefined = Membership> implements
     hidden?: AnyRow,
   ): Promise<T> {
     // Devices tell two states of one version apart by `updatedAt`, so it always moves on.
-    const updatedAt = latest(this.now, toInstant(Date.parse(before.updatedAt) + 1));
+    const updatedAt = this.now > before.updatedAt ? this.now : toInstant(Date.parse(before.updatedAt) + 1);
     const values = { ...changes, updatedAt } as Partial<T>;
-    const stored = { ...(storedValues(table, before) as T), ...values };
-    const row = { ...encode(table, values, stored, before), ...hidden };
+    const stored = Object.assign(storedCopy(table, before), values);
+    const row = Object.assign(encode(table, values, stored, before), hidden);
     await updateRow(this.db, table.name, before.id, row);
     return this.hold(table, stored);
   }

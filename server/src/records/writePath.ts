@@ -8,7 +8,7 @@ import { prepared } from '../db/prepared';
 import { sha256 } from '../files/digest';
 import type { Reading } from './context';
 import { requireMembership } from './members';
-import { bodyOf, idOf, readingOf, type Call, type Route } from './route';
+import { bodyOf, idOf, memberOf, type Call, type Route } from './route';
 import { Write } from './write';
 
 /** What a write did. The receipt is stored under the idempotency key, so it holds ids and numbers only. */
@@ -71,7 +71,7 @@ async function claimKey(db: Db, userId: Id, key: Id, requestHash: string): Promi
 /** The one write path: one transaction, the user afresh, and at most one effect for each key. */
 export function runWrite<Receipt>(call: Call, { act, replay, content }: Steps<Receipt>): Promise<unknown> {
   const { services, request } = call;
-  const { actor, organisation } = readingOf(call);
+  const { actor, organisation } = memberOf(call);
   const { userId } = actor;
   const key = header(call, 'Idempotency-Key', field.isId, 'notAnId');
   const occurredAt = occurredAtOf(call);
