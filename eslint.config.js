@@ -36,6 +36,12 @@ const MISSING_ON_HERMES = [
   { property: 'toSorted' },
 ].map((use) => ({ ...use, message: 'Hermes lacks this.' }));
 
+/** Prettier writes `{' '}` for a space between tags. A browser lets it pass. */
+const LOOSE_TEXT = {
+  selector: 'JSXElement:not([openingElement.name.name=/Text$/]) > JSXExpressionContainer > Literal',
+  message: 'A device draws text only within a Text.',
+};
+
 export default defineConfig(
   { ignores: ['**/dist/', '**/.expo/', '**/.cache/', 'test-results/', 'app/{android,ios}/'] },
   js.configs.recommended,
@@ -84,6 +90,10 @@ export default defineConfig(
   {
     files: ['app/src/**'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': ['error', LOOSE_TEXT],
+    },
   },
 );

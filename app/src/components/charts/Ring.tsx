@@ -33,7 +33,7 @@ export const Ring = memo(function Ring(props: RingProps): ReactElement {
           {children}
         </RowText>
         {caption !== undefined && <Caption text={caption} />}
-      </Island>{' '}
+      </Island>
     </View>
   );
 });
